@@ -1,0 +1,14 @@
+/** The listener list behind each fake's subscription method. */
+export const createEmitter = () => {
+  const listeners = new Set();
+
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: value => [...listeners].forEach(listener => listener(value)),
+  };
+};

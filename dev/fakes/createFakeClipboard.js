@@ -1,0 +1,9 @@
+export const createFakeClipboard = () => {
+  const clipboard = {
+    text: '',
+    copyText: text => {
+      clipboard.text = text;
+    },
+  };
+  return clipboard;
+};

@@ -1,0 +1,7 @@
+export const createFakeDeviceLocale = ({
+  language = 'en',
+  region = 'FR',
+} = {}) => ({
+  getLanguage: () => language,
+  getRegion: () => region,
+});

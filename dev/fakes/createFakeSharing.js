@@ -1,0 +1,15 @@
+export const createFakeSharing = () => {
+  const sharedLinks = [];
+  const sharedPdfs = [];
+
+  return {
+    sharedLinks,
+    sharedPdfs,
+    shareLink: async ({ title, url }) => {
+      sharedLinks.push({ title, url });
+    },
+    sharePdf: async ({ title, fileName }) => {
+      sharedPdfs.push({ title, fileName });
+    },
+  };
+};

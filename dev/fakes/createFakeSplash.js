@@ -1,0 +1,9 @@
+export const createFakeSplash = () => {
+  const splash = {
+    isVisible: true,
+    hide: async () => {
+      splash.isVisible = false;
+    },
+  };
+  return splash;
+};
