@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const DEFAULT_ICONS = {
+  success: 'check-circle',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+/** An inline message; action is { label, onPress }. A danger notice is announced. */
+export const Notice = ({
+  tone = 'primary',
+  icon = DEFAULT_ICONS[tone] ?? 'info',
+  title,
+  message,
+  action,
+  style,
+}) => {
+  const { color, tint } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
+
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tint }, style]}
+    >
+      <Icon name={icon} color={color} />
+      <View style={styles.textColumn}>
+        {title ? (
+          <AppText variant="bodyStrong" color={color}>
+            {title}
+          </AppText>
+        ) : null}
+        {message ? <AppText color={color}>{message}</AppText> : null}
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <AppText
+              variant="bodyStrong"
+              color={color}
+              style={styles.actionLabel}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
+  textColumn: { flex: 1, gap: 2 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});
