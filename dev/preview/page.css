@@ -1,21 +1,26 @@
-html {
+html,
+body,
+#root {
   height: 100%;
-  background: #1f2937;
-}
-
-/* The transform makes the body the containing block of modals, which are
-   fixed-position, so that they keep to the phone's width. */
-body {
-  height: 100%;
-  max-width: 430px;
-  margin: 0 auto;
+  margin: 0;
   overflow: hidden;
-  transform: translateZ(0);
 }
 
 #root {
   display: flex;
-  height: 100%;
+}
+
+#root:has(> .phone-frame) {
+  align-items: center;
+  justify-content: center;
+  background: #1f2937;
+}
+
+.phone-frame {
+  width: 390px;
+  height: min(844px, 100% - 32px);
+  border: 0;
+  border-radius: 24px;
 }
 
 /* A phone draws neither scroll bars that take up width nor input outlines. */

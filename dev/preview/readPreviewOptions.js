@@ -9,6 +9,7 @@ export const readPreviewOptions = queryString => {
   return {
     serverUrl: parameters.get('serverUrl') ?? DEFAULT_SERVER_URL,
     initialUrl: parameters.get('link'),
+    session: JSON.parse(parameters.get('session')),
     hasPdfViewer: parameters.get('hasPdfViewer') !== 'false',
     permissions: Object.fromEntries(
       [...parameters].filter(([name]) => PERMISSION_NAMES.includes(name)),
