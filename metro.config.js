@@ -1,11 +1,22 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const IGNORED_DIRECTORIES = ['server', 'build'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Anchored at the project root: libraries have directories with the same names.
+const createDirectoryPattern = directoryName => {
+  const directoryPath = path.join(__dirname, directoryName);
+  return new RegExp(
+    `^${directoryPath.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}([\\\\/]|$)`,
+  );
+};
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: IGNORED_DIRECTORIES.map(createDirectoryPattern).concat(
+      defaultConfig.resolver.blockList,
+    ),
+  },
+});
