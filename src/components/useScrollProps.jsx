@@ -1,6 +1,5 @@
 import { createContext, useContext, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { useIsOffline } from '../hooks/useConnectivity';
 import { colors, spacing } from '../theme';
 
 /** Height at the bottom of the Screen's body that scrolled content must clear. */
@@ -9,7 +8,6 @@ export const ContentClearanceContext = createContext(0);
 /** Props shared by every vertical scroll view: gutters, keyboard and pull to refresh. */
 export const useScrollProps = ({ onRefresh, padded = true, contentStyle }) => {
   const clearance = useContext(ContentClearanceContext);
-  const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const refreshContent = async () => {
@@ -31,8 +29,7 @@ export const useScrollProps = ({ onRefresh, padded = true, contentStyle }) => {
     ],
     refreshControl: onRefresh && (
       <RefreshControl
-        // A refetch that is paused offline does not settle until the server is back.
-        refreshing={isRefreshing && !isOffline}
+        refreshing={isRefreshing}
         onRefresh={refreshContent}
         colors={[colors.primary]}
         tintColor={colors.primary}

@@ -40,5 +40,5 @@ export const durationsMs = {
   toggle: 160,
   sheet: 260,
   progress: 600,
-  pulse: 800,
+  pulse: 1600,
 };
