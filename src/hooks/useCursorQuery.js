@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+const selectItems = ({ pages }) => pages.flatMap(page => page.items);
+
+/**
+ * useInfiniteQuery for a `{ items, nextCursor }` list. `data` is the flat array of items.
+ * `fetchPage({ cursor, signal })` gets an undefined cursor for the first page.
+ */
+export const useCursorQuery = ({ fetchPage, ...queryOptions }) =>
+  useInfiniteQuery({
+    queryFn: ({ pageParam, signal }) =>
+      fetchPage({ cursor: pageParam ?? undefined, signal }),
+    initialPageParam: null,
+    getNextPageParam: lastPage => lastPage.nextCursor,
+    select: selectItems,
+    ...queryOptions,
+  });

@@ -1,0 +1,1 @@
+export const RealtimeProvider = ({ children }) => children;

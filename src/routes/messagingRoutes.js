@@ -1,0 +1,2 @@
+/** @type {import('./stackRoutes').StackRoute[]} */
+export const messagingRoutes = [];

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export const DonateScreen = () => {
+  const { t } = useTranslation();
+  return <Screen header={<Header variant="tab" title={t('tabs.donate')} />} />;
+};

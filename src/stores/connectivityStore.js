@@ -1,0 +1,8 @@
+import { createStore } from 'zustand';
+
+/** `isOffline` reflects the outcome of the latest API request. */
+export const createConnectivityStore = () =>
+  createStore(set => ({
+    isOffline: false,
+    setReachability: isReachable => set({ isOffline: !isReachable }),
+  }));
