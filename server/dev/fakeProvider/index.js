@@ -1,0 +1,3 @@
+export async function startFakeProvider() {
+  return { settings: {}, reset() {}, async stop() {} };
+}

@@ -1,0 +1,5 @@
+export const STAFF_LOGINS = [];
+
+export async function seedStaffUsers() {}
+
+export async function seedSettings() {}

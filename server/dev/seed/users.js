@@ -1,0 +1,3 @@
+export const USER_LOGINS = [];
+
+export async function seedUsers() {}

@@ -1,0 +1,3 @@
+export function startTeamReplies() {
+  return { stop() {} };
+}

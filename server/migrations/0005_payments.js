@@ -1,0 +1,73 @@
+export const up = knex =>
+  knex.raw(`
+    CREATE TABLE membership_plans (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      name_en text NOT NULL,
+      name_fr text NOT NULL,
+      description_en text,
+      description_fr text,
+      price_eur_minor bigint NOT NULL CHECK (price_eur_minor > 0),
+      price_xof_minor bigint NOT NULL CHECK (price_xof_minor > 0),
+      duration_months integer NOT NULL DEFAULT 12,
+      sort_order integer NOT NULL DEFAULT 0,
+      version integer NOT NULL DEFAULT 1
+    );
+    INSERT INTO membership_plans
+      (name_en, name_fr, description_en, description_fr, price_eur_minor, price_xof_minor, sort_order)
+    VALUES
+      ('Standard annual', 'Annuelle standard', NULL, NULL, 3000, 20000, 1),
+      ('Reduced annual', 'Annuelle à tarif réduit', 'Students and low incomes',
+        'Étudiants et revenus modestes', 1000, 6500, 2);
+
+    CREATE TABLE payments (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      user_id uuid REFERENCES users ON DELETE SET NULL,
+      kind text NOT NULL CHECK (kind IN ('donation', 'membership')),
+      method text NOT NULL CHECK (method IN ('card', 'wallet', 'transfer', 'cash')),
+      status text NOT NULL DEFAULT 'pending'
+        CHECK (status IN ('pending', 'failed', 'succeeded', 'refunded')),
+      amount_minor bigint NOT NULL CHECK (amount_minor > 0),
+      refunded_minor bigint NOT NULL DEFAULT 0 CHECK (refunded_minor BETWEEN 0 AND amount_minor),
+      currency text NOT NULL CHECK (currency IN ('EUR', 'XOF')),
+      plan_id uuid REFERENCES membership_plans CHECK ((plan_id IS NOT NULL) = (kind = 'membership')),
+      payer_name text,
+      payer_email text,
+      language text NOT NULL CHECK (language IN ('en', 'fr')),
+      provider_ref text UNIQUE,
+      receipt_number text UNIQUE,
+      review_reason text,
+      paid_at timestamptz(3),
+      created_at timestamptz(3) NOT NULL
+    );
+    CREATE INDEX payments_user_history_index ON payments (user_id, created_at, id)
+      WHERE user_id IS NOT NULL;
+    CREATE INDEX payments_payer_email_index ON payments (payer_email);
+
+    CREATE TABLE donations (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      payment_id uuid NOT NULL UNIQUE REFERENCES payments,
+      project_id uuid REFERENCES projects,
+      anonymous boolean NOT NULL,
+      display_name text CHECK (display_name IS NULL OR NOT anonymous),
+      public_message text,
+      hidden_from_wall boolean NOT NULL DEFAULT false,
+      -- The payment's paid_at while it is succeeded with no refund, else NULL.
+      wall_listed_at timestamptz(3)
+    );
+    CREATE INDEX donations_wall_index ON donations (wall_listed_at, id)
+      WHERE wall_listed_at IS NOT NULL AND NOT hidden_from_wall;
+    CREATE INDEX donations_project_index ON donations (project_id, wall_listed_at, id);
+
+    -- Running totals, net of refunds, that settlePayment maintains. A NULL
+    -- project_id is the general fund.
+    CREATE TABLE donation_totals (
+      project_id uuid REFERENCES projects,
+      eur_minor bigint NOT NULL DEFAULT 0,
+      xof_minor bigint NOT NULL DEFAULT 0,
+      donation_count bigint NOT NULL DEFAULT 0,
+      UNIQUE NULLS NOT DISTINCT (project_id)
+    );
+  `);
+
+export const down = knex =>
+  knex.raw('DROP TABLE donation_totals, donations, payments, membership_plans');

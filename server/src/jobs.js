@@ -1,0 +1,53 @@
+import { parseCronItems, run } from 'graphile-worker';
+import { accountJobs } from './accounts/jobs.js';
+import { erasureJobs } from './erasure/jobs.js';
+import { maintenanceJobs } from './maintenance/jobs.js';
+import { memberJobs } from './members/jobs.js';
+import { notificationJobs } from './notifications/jobs.js';
+import { paymentJobs } from './payments/jobs.js';
+import { transferJobs } from './transfers/jobs.js';
+import { createWorkerLogger } from './lib/jobQueue.js';
+
+const WORKER_CONCURRENCY = 4;
+
+/**
+ * Maps each task name to `{ run(context, payload), schedule? }`. `schedule` is
+ * a cron expression in UTC, and fires once however many instances run.
+ */
+export const JOBS = {
+  ...accountJobs,
+  ...erasureJobs,
+  ...maintenanceJobs,
+  ...memberJobs,
+  ...notificationJobs,
+  ...paymentJobs,
+  ...transferJobs,
+};
+
+export function createWorkerOptions(context, pgPool) {
+  const tasks = Object.entries(JOBS).map(([taskName, job]) => [
+    taskName,
+    payload => job.run(context, payload),
+  ]);
+  return {
+    pgPool,
+    taskList: Object.fromEntries(tasks),
+    logger: createWorkerLogger(context.logger),
+    noHandleSignals: true,
+  };
+}
+
+export function startWorker(context, pgPool) {
+  const cronItems = Object.entries(JOBS)
+    .filter(([, job]) => job.schedule)
+    .map(([task, job]) => ({
+      task,
+      match: job.schedule,
+      options: { jobKey: task },
+    }));
+  return run({
+    ...createWorkerOptions(context, pgPool),
+    concurrency: WORKER_CONCURRENCY,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}

@@ -1,0 +1,27 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashToken(token) {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Hashes with Argon2id, the library's default algorithm. */
+export function hashPassword(password) {
+  return hash(password);
+}
+
+/**
+ * A missing `passwordHash` costs one hash too, so that the response time does
+ * not reveal whether the account exists.
+ */
+export async function verifyPassword(passwordHash, password) {
+  if (!passwordHash) {
+    await hash(password);
+    return false;
+  }
+  return verify(passwordHash, password);
+}

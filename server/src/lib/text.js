@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { createFieldError } from './errors.js';
+
+const emailSchema = z
+  .email({ pattern: z.regexes.html5Email })
+  .max(254)
+  .regex(/@.+\..+/);
+
+export function normalizeEmail(email) {
+  return email.trim().toLowerCase();
+}
+
+export function isValidEmail(email) {
+  return emailSchema.safeParse(email).success;
+}
+
+/** Returns the normalized address, or throws a field error for `field`. */
+export function parseEmail(email, field = 'email') {
+  const normalizedEmail = normalizeEmail(email);
+  if (!isValidEmail(normalizedEmail)) {
+    throw createFieldError(
+      field,
+      'invalid_email',
+      `${field} must be an e-mail address`,
+    );
+  }
+  return normalizedEmail;
+}
+
+/** Returns the text trimmed and in NFC, or null when nothing is left. */
+export function normalizeText(text) {
+  return text?.normalize('NFC').trim() || null;
+}
+
+/** Returns the normalized text, or throws a field error when it is blank. */
+export function parseRequiredText(text, field) {
+  const normalizedText = normalizeText(text);
+  if (!normalizedText) {
+    throw createFieldError(field, 'required', `${field} must not be blank`);
+  }
+  return normalizedText;
+}
+
+/** Builds a LIKE pattern that matches `text` literally, anywhere in a value. */
+export function buildContainsPattern(text) {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

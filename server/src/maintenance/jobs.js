@@ -1,0 +1,14 @@
+import { purgeIdleSessions } from '../accounts/sessions.js';
+import { purgeExpiredRateLimits } from '../lib/rateLimits.js';
+import { purgeExpiredStaffSessions } from '../staff/sessions.js';
+
+export const maintenanceJobs = {
+  purgeExpiredRecords: {
+    schedule: '17 * * * *',
+    async run(context) {
+      await purgeIdleSessions(context);
+      await purgeExpiredStaffSessions(context);
+      await purgeExpiredRateLimits(context.database);
+    },
+  },
+};
