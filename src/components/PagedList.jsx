@@ -11,8 +11,7 @@ import {
 import { StateView } from './StateView';
 import { useScrollProps } from './useScrollProps';
 
-const buildRows = (pages, getSectionTitle) => {
-  const items = pages.flatMap(page => page.items);
+const buildRows = (items, getSectionTitle) => {
   const titles = items.map(item => getSectionTitle?.(item) ?? '');
   return items.map((item, index) => ({
     item,
@@ -23,8 +22,8 @@ const buildRows = (pages, getSectionTitle) => {
 };
 
 /**
- * A virtualised list over an infinite query of { items, nextCursor } pages, with
- * every loading state. Use it inside <Screen scroll={false}>.
+ * A virtualised list over a useCursorQuery result, with every loading state.
+ * Use it inside <Screen scroll={false}>.
  *
  * Items are keyed by id. renderItem receives { item, index }. empty is StateView
  * props. header stays above every state. grouped joins the rows into a card, and
@@ -45,10 +44,10 @@ export const PagedList = ({
     onRefresh: query.refetch,
     contentStyle,
   });
-  const pages = hasUsableData(query) ? query.data.pages : null;
+  const items = hasUsableData(query) ? query.data : null;
   const rows = useMemo(
-    () => (pages ? buildRows(pages, getSectionTitle) : []),
-    [pages, getSectionTitle],
+    () => (items ? buildRows(items, getSectionTitle) : []),
+    [items, getSectionTitle],
   );
 
   // After a failure only the retry button fetches, or scrolling would loop on the error.
@@ -78,7 +77,7 @@ export const PagedList = ({
         </>
       }
       ListEmptyComponent={
-        pages ? (
+        items ? (
           <StateView {...empty} />
         ) : (
           <QueryFallback query={query} skeleton={skeleton} />
