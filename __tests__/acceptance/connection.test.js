@@ -20,7 +20,10 @@ test('the Offline banner follows airplane mode, and the session stays', async ()
 test('an unchanged resource costs a 304', async () => {
   const { apiClient } = (await renderApp({ server })).runtime;
 
-  const { data } = await apiClient.get('/config');
+  const { data } = await apiClient.get('/health/ready');
 
-  expect(await apiClient.get('/config')).toMatchObject({ status: 304, data });
+  expect(await apiClient.get('/health/ready')).toMatchObject({
+    status: 304,
+    data,
+  });
 });
