@@ -33,15 +33,52 @@ export const up = knex =>
       payer_name text,
       payer_email text,
       language text NOT NULL CHECK (language IN ('en', 'fr')),
+      -- True once the payer's details were erased or purged.
+      anonymized boolean NOT NULL DEFAULT false,
+      client_secret text,
+      idempotency_key_hash text UNIQUE,
+      request_hash text,
       provider_ref text UNIQUE,
+      checkout_url text,
       receipt_number text UNIQUE,
       review_reason text,
       paid_at timestamptz(3),
+      status_changed_at timestamptz(3),
       created_at timestamptz(3) NOT NULL
     );
     CREATE INDEX payments_user_history_index ON payments (user_id, created_at, id)
       WHERE user_id IS NOT NULL;
     CREATE INDEX payments_payer_email_index ON payments (payer_email);
+    CREATE INDEX payments_user_paid_index ON payments (user_id, paid_at)
+      WHERE user_id IS NOT NULL;
+    CREATE INDEX payments_pending_checkout_index ON payments (created_at, id)
+      WHERE status = 'pending' AND provider_ref IS NOT NULL;
+    CREATE INDEX payments_settled_checkout_index ON payments (status_changed_at, id)
+      WHERE status IN ('failed', 'succeeded') AND provider_ref IS NOT NULL;
+    CREATE INDEX payments_unpaid_index ON payments (created_at)
+      WHERE status IN ('pending', 'failed') AND NOT anonymized;
+
+    -- A payment's history, with no personal data. The 'paid' events minus the
+    -- 'refunded' events of a period are the money received in that period.
+    CREATE TABLE payment_events (
+      id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+      payment_id uuid NOT NULL REFERENCES payments,
+      type text NOT NULL,
+      source text NOT NULL,
+      amount_minor bigint CHECK (amount_minor > 0),
+      review_reason text,
+      occurred_at timestamptz(3) NOT NULL,
+      recorded_at timestamptz(3) NOT NULL
+    );
+    CREATE INDEX payment_events_payment_index ON payment_events (payment_id, id);
+    CREATE INDEX payment_events_ledger_index ON payment_events (occurred_at, id)
+      WHERE type IN ('paid', 'refunded');
+
+    CREATE FUNCTION refuse_payment_event_change() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN RAISE EXCEPTION 'payment_events is append-only'; END
+    $$;
+    CREATE TRIGGER payment_events_append_only BEFORE UPDATE OR DELETE ON payment_events
+      FOR EACH ROW EXECUTE FUNCTION refuse_payment_event_change();
 
     CREATE TABLE donations (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -70,4 +107,7 @@ export const up = knex =>
   `);
 
 export const down = knex =>
-  knex.raw('DROP TABLE donation_totals, donations, payments, membership_plans');
+  knex.raw(`
+    DROP TABLE donation_totals, donations, payment_events, payments, membership_plans;
+    DROP FUNCTION refuse_payment_event_change;
+  `);
