@@ -281,6 +281,370 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /auth/register:
+    post:
+      operationId: register
+      summary: Create an account and sign in
+      description: >-
+        An address that has an account gets the field error `email_taken`. The
+        address of a member whom staff added gets 409 `account_claim_required`
+        and a mailed code, which `POST /auth/reset/confirm` takes.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password, fullName]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailInput'
+                password:
+                  $ref: '#/components/schemas/NewPassword'
+                fullName:
+                  $ref: '#/components/schemas/FullName'
+      responses:
+        '201':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/login:
+    post:
+      operationId: login
+      summary: Sign in
+      description: >-
+        An unknown address and a wrong password both get the field error
+        `invalid_credentials` on `password`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, password]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailInput'
+                password:
+                  $ref: '#/components/schemas/CurrentPassword'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/logout:
+    post:
+      operationId: logout
+      summary: End the caller's session
+      security: [userSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a code that sets a new password
+      description: The response does not reveal whether the address is known.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailedCodeRequest'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a password with a mailed code, end every session and sign in
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code, password]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailInput'
+                code:
+                  $ref: '#/components/schemas/MailedCode'
+                password:
+                  $ref: '#/components/schemas/NewPassword'
+      responses:
+        '200':
+          description: The new session.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+        default:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Read the caller's profile
+      security: [userSession: []]
+      responses:
+        '200':
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the given profile fields
+      description: Null or blank text clears `phone`, `country` or `city`.
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                fullName:
+                  $ref: '#/components/schemas/FullName'
+                phone:
+                  type: string
+                  nullable: true
+                  maxLength: 40
+                  description: >-
+                    International, or local to `country`. Anything else gets the
+                    field error `invalid_phone`.
+                country:
+                  type: string
+                  nullable: true
+                  maxLength: 2
+                  description: ISO 3166-1 alpha-2.
+                city: { type: string, nullable: true, maxLength: 100 }
+                language:
+                  $ref: '#/components/schemas/Language'
+      responses:
+        '200':
+          description: The changed profile.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteCurrentUser
+      summary: Delete the account and anonymize its payments
+      description: A wrong `password` gets the field error `wrong_password`.
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [password]
+              properties:
+                password:
+                  $ref: '#/components/schemas/CurrentPassword'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Change the password and end every other session
+      description: A wrong `currentPassword` gets the field error `wrong_password`.
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword, newPassword]
+              properties:
+                currentPassword:
+                  $ref: '#/components/schemas/CurrentPassword'
+                newPassword:
+                  $ref: '#/components/schemas/NewPassword'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/photo:
+    post:
+      operationId: uploadPhoto
+      summary: Replace the profile photo
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                photo:
+                  type: string
+                  format: binary
+                  description: JPEG or PNG, at most 5 MB.
+      responses:
+        '200':
+          description: The stored photo.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [photoUrl]
+                properties:
+                  photoUrl:
+                    $ref: '#/components/schemas/ImageUrl'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePhoto
+      summary: Remove the profile photo
+      security: [userSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /membership:
+    get:
+      operationId: getMembership
+      summary: Read the caller's membership
+      security: [userSession: []]
+      responses:
+        '200':
+          description: The membership, with the status `none` before joining.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+        default:
+          $ref: '#/components/responses/Error'
+  /membership/plans:
+    get:
+      operationId: listMembershipPlans
+      summary: List the plans, priced in one currency
+      security: [userSession: [], {}]
+      parameters:
+        - name: currency
+          in: query
+          schema: { type: string, enum: [EUR, XOF], default: EUR }
+      responses:
+        '200':
+          description: Every plan, in the language of `Accept-Language`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/MembershipPlan'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+  /membership/card:
+    get:
+      operationId: getMemberCard
+      summary: Issue the caller's membership card
+      description: 404 while the membership's status is `none`.
+      security: [userSession: []]
+      responses:
+        '200':
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCard'
+        default:
+          $ref: '#/components/responses/Error'
+  /.well-known/jwks.json:
+    get:
+      operationId: listCardKeys
+      summary: List the public keys that verify cards
+      security: []
+      responses:
+        '200':
+          description: A JSON Web Key Set.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [keys]
+                properties:
+                  keys:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/CardKey'
+        default:
+          $ref: '#/components/responses/Error'
+  /erasure-requests:
+    post:
+      operationId: requestErasure
+      summary: Mail a code that erases the data held under an address
+      description: The response does not reveal whether the address is known.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailedCodeRequest'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /erasure-requests/confirm:
+    post:
+      operationId: confirmErasure
+      summary: Delete an address's account and anonymize its payments
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, code]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailInput'
+                code:
+                  $ref: '#/components/schemas/MailedCode'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
   securitySchemes:
     userSession:
@@ -731,3 +1095,177 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Donation' } }
         nextCursor:
           $ref: '#/components/schemas/NextCursor'
+
+    EmailInput:
+      type: string
+      maxLength: 320
+      description: Trimmed, and compared without case.
+    FullName: { type: string, maxLength: 100 }
+    CurrentPassword: { type: string, maxLength: 256 }
+    NewPassword: { type: string, minLength: 10, maxLength: 256 }
+    MailedCode:
+      type: string
+      maxLength: 32
+      description: >-
+        Eight digits; white space is ignored. A wrong, expired or used code gets
+        the field error `invalid_code`.
+    MailedCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email:
+          $ref: '#/components/schemas/EmailInput'
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user:
+          $ref: '#/components/schemas/User'
+    User:
+      type: object
+      additionalProperties: false
+      required:
+        [
+          id,
+          email,
+          fullName,
+          phone,
+          country,
+          city,
+          photoUrl,
+          language,
+          memberNumber,
+          createdAt,
+          donatedThisYear,
+        ]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        email:
+          $ref: '#/components/schemas/NullableString'
+        fullName: { type: string }
+        phone: { type: string, nullable: true, description: E.164. }
+        country:
+          $ref: '#/components/schemas/NullableString'
+        city:
+          $ref: '#/components/schemas/NullableString'
+        photoUrl:
+          $ref: '#/components/schemas/ImageUrl'
+        language:
+          $ref: '#/components/schemas/Language'
+        memberNumber:
+          $ref: '#/components/schemas/NullableString'
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        donatedThisYear:
+          type: object
+          required: [year, totals]
+          properties:
+            year: { type: integer }
+            totals:
+              type: array
+              description: One entry per currency donated in, net of refunds.
+              items:
+                type: object
+                required: [currency, amountMinor]
+                properties:
+                  currency:
+                    $ref: '#/components/schemas/Currency'
+                  amountMinor: { type: integer }
+    Membership:
+      type: object
+      required:
+        [status, startDate, endDate, daysRemaining, memberNumber, planId]
+      properties:
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        startDate:
+          $ref: '#/components/schemas/NullableDate'
+        endDate:
+          $ref: '#/components/schemas/NullableDate'
+        daysRemaining:
+          type: integer
+          nullable: true
+          description: 0 on `endDate`, negative after it.
+        memberNumber:
+          $ref: '#/components/schemas/NullableString'
+        planId:
+          $ref: '#/components/schemas/NullableId'
+    MembershipPlan:
+      type: object
+      required:
+        [
+          id,
+          name,
+          description,
+          priceMinor,
+          currency,
+          durationMonths,
+          endDateIfPaidToday,
+        ]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name: { type: string }
+        description:
+          $ref: '#/components/schemas/NullableString'
+        priceMinor: { type: integer }
+        currency:
+          $ref: '#/components/schemas/Currency'
+        durationMonths: { type: integer }
+        endDateIfPaidToday:
+          $ref: '#/components/schemas/Date'
+    MemberCard:
+      type: object
+      required:
+        [
+          userId,
+          memberNumber,
+          fullName,
+          photoUrl,
+          status,
+          validFrom,
+          validUntil,
+          expiringAt,
+          expiresAt,
+          qrPayload,
+        ]
+      properties:
+        userId:
+          $ref: '#/components/schemas/Id'
+        memberNumber: { type: string }
+        fullName: { type: string }
+        photoUrl:
+          $ref: '#/components/schemas/ImageUrl'
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        validFrom:
+          $ref: '#/components/schemas/Date'
+        validUntil:
+          $ref: '#/components/schemas/Date'
+        expiringAt:
+          type: string
+          format: date-time
+          description: The instant from which the status is `expiring`.
+        expiresAt:
+          type: string
+          format: date-time
+          description: >-
+            The instant from which the status is `expired`: the end of
+            `validUntil` in the foundation's time zone.
+        qrPayload:
+          type: string
+          description: A compact ES256 JWS of `{ memberNumber, validUntil }`.
+    CardKey:
+      type: object
+      additionalProperties: false
+      required: [kty, crv, x, y, kid, alg, use]
+      properties:
+        kty: { type: string, enum: [EC] }
+        crv: { type: string, enum: [P-256] }
+        x: { type: string }
+        y: { type: string }
+        kid: { type: string }
+        alg: { type: string, enum: [ES256] }
+        use: { type: string, enum: [sig] }
