@@ -27,6 +27,20 @@ export const up = knex =>
       last_used_at timestamptz(3) NOT NULL
     );
     CREATE INDEX sessions_user_id_index ON sessions (user_id);
+
+    -- Keyed by address, since a guest has no users row. code_hash is NULL until
+    -- the job that mails the code has generated it.
+    CREATE TABLE mailed_codes (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+      email text NOT NULL,
+      purpose text NOT NULL,
+      language text NOT NULL,
+      code_hash text,
+      attempt_count integer NOT NULL DEFAULT 0,
+      expires_at timestamptz(3) NOT NULL,
+      UNIQUE (email, purpose)
+    );
   `);
 
-export const down = knex => knex.raw('DROP TABLE sessions, users');
+export const down = knex =>
+  knex.raw('DROP TABLE mailed_codes, sessions, users');

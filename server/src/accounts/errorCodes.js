@@ -1,0 +1,11 @@
+export const ERROR_STATUSES = {
+  account_claim_required: 409,
+};
+
+export const FIELD_ERROR_CODES = [
+  'email_taken',
+  'invalid_code',
+  'invalid_credentials',
+  'invalid_phone',
+  'wrong_password',
+];

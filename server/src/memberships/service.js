@@ -1,0 +1,37 @@
+import { countDaysBetween, getToday } from '../lib/dates.js';
+import { calculatePaidPeriod, getMembershipStatus } from './dates.js';
+import { findLatestPeriod } from './periods.js';
+
+export async function getMembership(context, user) {
+  const today = getToday(context);
+  const endDate = user.membershipEndDate;
+  const latestPeriod = await findLatestPeriod(context.database, user.id);
+  return {
+    status: getMembershipStatus(endDate, today),
+    startDate: user.membershipStartDate,
+    endDate,
+    daysRemaining: endDate && countDaysBetween(today, endDate),
+    memberNumber: user.memberNumber,
+    planId: latestPeriod?.planId ?? null,
+  };
+}
+
+/** `user` is undefined for a visitor, whose membership would start today. */
+export async function listPlans(context, { user, currency, language }) {
+  const plans = await context
+    .database('membership_plans')
+    .orderBy(['sort_order', 'id']);
+  const isFrench = language === 'fr';
+  return plans.map(plan => ({
+    id: plan.id,
+    name: isFrench ? plan.nameFr : plan.nameEn,
+    description: isFrench ? plan.descriptionFr : plan.descriptionEn,
+    priceMinor: currency === 'XOF' ? plan.priceXofMinor : plan.priceEurMinor,
+    currency,
+    durationMonths: plan.durationMonths,
+    endDateIfPaidToday: calculatePaidPeriod(user?.membershipEndDate, {
+      paidDate: getToday(context),
+      durationMonths: plan.durationMonths,
+    }).endDate,
+  }));
+}
