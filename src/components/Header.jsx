@@ -1,26 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, maxFontScales, sizes, spacing } from '../theme';
+import { colors, durationsMs, maxFontScales, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { OfflineBanner } from './Banner';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
+import { IsScrolledContext } from './screenContexts';
+import { useTransitionValue } from './useTransitionValue';
 
 const TabRow = ({ title, showLogo, actions }) => {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   return (
     <>
-      {showLogo && <Logo style={styles.logo} />}
+      {showLogo && <Logo style={styles.inset} />}
       <AppText
         role="heading"
         variant="title"
         color="navy"
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScales.bar}
-        style={[styles.title, !showLogo && styles.logo]}
+        style={[styles.title, !showLogo && styles.inset]}
       >
         {title}
       </AppText>
@@ -74,26 +77,25 @@ const StackRow = ({ title, back = 'arrow', onBack, actions, children }) => {
 
 /**
  * variant: tab (title, actions, search), stack (back, centred title or children,
- * actions) or overlay (the stack buttons floating over the content).
+ * actions) or overlay (the stack buttons floating over the content; its title
+ * and background appear once the content scrolls).
  * back: arrow, close or none. The Offline banner shows below every variant.
  */
-export const Header = ({ variant = 'stack', ...rowProps }) => {
+export const Header = ({ variant = 'stack', title, ...rowProps }) => {
   const insets = useSafeAreaInsets();
+  const isScrolled = useContext(IsScrolledContext);
   const isOverlay = variant === 'overlay';
+  const isSolid = !isOverlay || isScrolled;
+  const opacity = useTransitionValue(isSolid ? 1 : 0, durationsMs.toggle);
+  const Row = variant === 'tab' ? TabRow : StackRow;
 
   return (
-    <View
-      style={[
-        isOverlay ? styles.overlay : styles.solid,
-        { paddingTop: insets.top },
-      ]}
-    >
-      <View style={[styles.row, !isOverlay && styles.rule]}>
-        {variant === 'tab' ? (
-          <TabRow {...rowProps} />
-        ) : (
-          <StackRow {...rowProps} />
-        )}
+    <View style={[isOverlay && styles.overlay, { paddingTop: insets.top }]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.background, { opacity }]}
+      />
+      <View style={styles.row}>
+        <Row title={isSolid ? title : undefined} {...rowProps} />
       </View>
       <OfflineBanner />
     </View>
@@ -101,7 +103,12 @@ export const Header = ({ variant = 'stack', ...rowProps }) => {
 };
 
 const styles = StyleSheet.create({
-  solid: { backgroundColor: colors.surface },
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
   overlay: {
     position: 'absolute',
     top: 0,
@@ -117,11 +124,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.gutter - 2,
-    paddingVertical: spacing.xs,
+    paddingTop: 3,
+    paddingBottom: 6,
     pointerEvents: 'box-none',
   },
-  rule: { borderBottomWidth: 1, borderBottomColor: colors.border },
-  logo: { marginHorizontal: 2 },
+  inset: { marginHorizontal: 2 },
   title: { flex: 1 },
   center: { flex: 1, pointerEvents: 'box-none' },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row', gap: 6 },

@@ -40,7 +40,11 @@ export const IconButton = ({
 };
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', justifyContent: 'center' },
+  target: {
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disc: {
     width: sizes.tile,
     height: sizes.tile,

@@ -24,19 +24,15 @@ export const ListRow = ({
     disabled && styles.disabled,
     style,
   ];
-  const hasChevron = onPress && trailing === undefined;
+  const chevron = onPress && (
+    <Icon name="chevron-right" size={18} color="iconMuted" />
+  );
   const content = (
-    <>
-      <RowContent
-        titleVariant={subtitle ? 'bodyStrong' : 'body'}
-        {...contentProps}
-      />
-      {hasChevron ? (
-        <Icon name="chevron-right" size={18} color="iconMuted" />
-      ) : (
-        trailing
-      )}
-    </>
+    <RowContent
+      titleVariant={subtitle ? 'bodyStrong' : 'body'}
+      trailing={trailing === undefined ? chevron : trailing}
+      {...contentProps}
+    />
   );
 
   return onPress ? (

@@ -26,6 +26,7 @@ export const Notice = ({
 
   return (
     <View
+      accessible={!action}
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint }, style]}
     >

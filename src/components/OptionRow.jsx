@@ -8,7 +8,6 @@ export const OptionRow = ({
   selected,
   onPress,
   disabled,
-  trailing,
   label,
   style,
   ...contentProps
@@ -33,7 +32,6 @@ export const OptionRow = ({
     >
       {!isMarkTrailing && mark}
       <RowContent {...contentProps} />
-      {trailing}
       {isMarkTrailing && mark}
     </Touchable>
   );

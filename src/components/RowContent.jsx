@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
-/** The leading tile and text column that list, option and toggle rows share. */
+/** The leading tile, text column and trailing slot that list, option and toggle rows share. */
 export const RowContent = ({
   icon,
   tone,
@@ -10,6 +10,7 @@ export const RowContent = ({
   title,
   titleVariant = 'bodyStrong',
   subtitle,
+  trailing,
   children,
 }) => (
   <>
@@ -28,9 +29,12 @@ export const RowContent = ({
       ) : null}
       {children}
     </View>
+    {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
   </>
 );
 
 const styles = StyleSheet.create({
   textColumn: { flex: 1, gap: 1 },
+  // Large text wraps here instead of squeezing out the title.
+  trailing: { maxWidth: '50%' },
 });

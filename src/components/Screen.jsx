@@ -1,35 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StatusBar,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
+import { ContentClearanceContext, IsScrolledContext } from './screenContexts';
+import { ScreenScrollView } from './ScreenScrollView';
 import { useBottomClearance } from './useBottomClearance';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
-import { ContentClearanceContext, useScrollProps } from './useScrollProps';
-
-const ScrollBody = ({
-  onRefresh,
-  padded = true,
-  contentStyle,
-  scrollRef,
-  children,
-}) => {
-  const scrollProps = useScrollProps({
-    onRefresh,
-    padded,
-    contentStyle: [padded && styles.stack, contentStyle],
-  });
-  return (
-    <ScrollView ref={scrollRef} {...scrollProps}>
-      {children}
-    </ScrollView>
-  );
-};
 
 /**
  * The root of every screen: header, banner, body and a pinned footer.
@@ -44,9 +26,10 @@ export const Screen = ({
   background = 'background',
   statusBarStyle = 'dark-content',
   children,
-  ...scrollBodyProps
+  ...scrollViewProps
 }) => {
   const isFocused = useIsFocused();
+  const [isScrolled, setIsScrolled] = useState(false);
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const clearance = useIsKeyboardVisible() ? 0 : bottomClearance;
@@ -64,13 +47,20 @@ export const Screen = ({
         },
       ]}
     >
-      {isFocused && <StatusBar barStyle={statusBarStyle} />}
-      {header}
+      {isFocused && (
+        <StatusBar barStyle={isScrolled ? 'dark-content' : statusBarStyle} />
+      )}
+      <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
       {banner}
       <ContentClearanceContext value={footer ? 0 : clearance}>
         <View style={styles.fill}>
           {scroll ? (
-            <ScrollBody {...scrollBodyProps}>{children}</ScrollBody>
+            <ScreenScrollView
+              onScrolledChange={setIsScrolled}
+              {...scrollViewProps}
+            >
+              {children}
+            </ScreenScrollView>
           ) : (
             children
           )}
@@ -92,7 +82,6 @@ export const Screen = ({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stack: { gap: spacing.cardGap },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

@@ -1,9 +1,7 @@
-import { createContext, useContext, useState } from 'react';
+import { useContext, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { colors, spacing } from '../theme';
-
-/** Height at the bottom of the Screen's body that scrolled content must clear. */
-export const ContentClearanceContext = createContext(0);
+import { ContentClearanceContext } from './screenContexts';
 
 /** Props shared by every vertical scroll view: gutters, keyboard and pull to refresh. */
 export const useScrollProps = ({ onRefresh, padded = true, contentStyle }) => {

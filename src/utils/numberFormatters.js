@@ -76,7 +76,9 @@ export const createNumberFormatters = ({ language, t }) => {
 
   /** "€25", "€25.00" with exact, "25,000 F CFA". */
   const formatMoney = (amountMinor, currency, options) =>
-    `${amountMinor < 0 ? '-' : ''}${attachSymbol(formatAmount(Math.abs(amountMinor), currency, options), currency)}`;
+    amountMinor < 0
+      ? `-${formatMoney(-amountMinor, currency, options)}`
+      : attachSymbol(formatAmount(amountMinor, currency, options), currency);
 
   /** "€184K", "4.1M F CFA". Rounds down, so that a total is never overstated. */
   const formatCompactMoney = (amountMinor, currency) => {
