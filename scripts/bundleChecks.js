@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const MAX_BUNDLE_SIZE_BYTES = 5_500_000;
 const FORBIDDEN_SOURCE_PATTERN =
   /^dev[\\/]|(^|[\\/])node_modules[\\/]react-native-web[\\/]/;
@@ -16,10 +18,15 @@ const checkAutolinking = (config, platforms) => {
   }
 };
 
-/** `sourcePaths` are relative to the project root. */
-const checkBundle = ({ platform, sizeBytes, sourcePaths }) => {
+/** `sourcePaths` are the absolute paths that a Metro source map lists. */
+const checkBundle = ({
+  platform,
+  sizeBytes,
+  sourcePaths,
+  projectDirectory,
+}) => {
   const forbiddenPaths = sourcePaths.filter(sourcePath =>
-    FORBIDDEN_SOURCE_PATTERN.test(sourcePath),
+    FORBIDDEN_SOURCE_PATTERN.test(path.relative(projectDirectory, sourcePath)),
   );
   if (forbiddenPaths.length > 0) {
     throw new Error(

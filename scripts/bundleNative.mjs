@@ -74,9 +74,8 @@ const buildBundle = platform => {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${projectDirectory}`,
   ]);
-  // -output-source-map moves the debug information out of the bytecode, as in a Gradle build.
+  // -output-source-map moves the debug information out of the bytecode, as in both release builds.
   runCommand(
     getPackageFilePath(
       'hermes-compiler',
@@ -94,7 +93,7 @@ const buildBundle = platform => {
 
   const sizeBytes = statSync(bytecodePath).size;
   const sourcePaths = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
-  checkBundle({ platform, sizeBytes, sourcePaths });
+  checkBundle({ platform, sizeBytes, sourcePaths, projectDirectory });
   console.log(
     `build/native/${platform}.hbc: ${(sizeBytes / 1e6).toFixed(2)} MB`,
   );

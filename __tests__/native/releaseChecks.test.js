@@ -29,7 +29,11 @@ describe('checkBundle', () => {
   const bundle = {
     platform: 'ios',
     sizeBytes: 5_500_000,
-    sourcePaths: ['index.js', 'node_modules/library/dev/index.js'],
+    projectDirectory: '/project/',
+    sourcePaths: [
+      '/project/index.js',
+      '/project/node_modules/library/dev/index.js',
+    ],
   };
 
   test("accepts the maximum size and a library's own dev directory", () => {
@@ -43,8 +47,8 @@ describe('checkBundle', () => {
   });
 
   test.each([
-    'dev/fakes/createFakeStorage.js',
-    'node_modules/react-native-web/dist/index.js',
+    '/project/dev/fakes/createFakeStorage.js',
+    '/project/node_modules/react-native-web/dist/index.js',
   ])('rejects %s', sourcePath => {
     expect(() => checkBundle({ ...bundle, sourcePaths: [sourcePath] })).toThrow(
       sourcePath,
