@@ -5,6 +5,7 @@ import { createDevServerMiddleware } from '@react-native-community/cli-server-ap
 import { createDevMiddleware } from '@react-native/dev-middleware';
 import Metro from 'metro';
 
+const BANNER_EVENT_TYPES = ['initialize_started', 'dep_graph_loading'];
 const host = 'localhost';
 const config = await Metro.loadConfig();
 const { port } = config.server;
@@ -23,7 +24,7 @@ const debuggerMiddleware = createDevMiddleware({
 // The start-up banner would scroll the server's messages off the screen.
 const reporter = {
   update: event => {
-    if (event.type !== 'initialize_started') {
+    if (!BANNER_EVENT_TYPES.includes(event.type)) {
       config.reporter.update(event);
     }
   },

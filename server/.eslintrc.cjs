@@ -12,9 +12,10 @@ module.exports = {
     curly: 'error',
     eqeqeq: ['error', 'always', { null: 'ignore' }],
     'max-lines': ['error', 300],
+    // Express recognises an error handler by its fourth parameter, `next`.
     'no-unused-vars': [
       'error',
-      { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      { argsIgnorePattern: '^(_|next$)', ignoreRestSiblings: true },
     ],
     'no-var': 'error',
     'prefer-const': 'error',

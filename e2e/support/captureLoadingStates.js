@@ -10,7 +10,7 @@ import { scrollToEnd } from './scrollScreen';
 /**
  * Captures each state of the screen that `openScreen` launches and that loads
  * `requestPath`. The states without a cache come first, so the screen must not
- * have loaded earlier in the test.
+ * have loaded earlier in the test. The screen is left open.
  */
 export const captureLoadingStates = async (
   { page, server, translate, captureScreenshot },
@@ -29,6 +29,8 @@ export const captureLoadingStates = async (
     const removeInterception = await interception;
     await showState();
     await captureScreenshot(`${name}-${state}`);
+    // A released request would otherwise fill the cache for the next state.
+    await page.goto('about:blank');
     await removeInterception();
   };
   const openScreenWithText = async key => {
@@ -71,4 +73,5 @@ export const captureLoadingStates = async (
       },
     );
   }
+  await openScreen();
 };

@@ -7,7 +7,7 @@ const interceptRequests = async (page, isMatch, handleRoute) => {
   return () => page.unroute(isMatch, handleRoute);
 };
 
-/** Leaves requests without a response. */
+/** Holds requests back; undoing it lets them continue. */
 export const stallRequests = (page, isMatch) =>
   interceptRequests(page, isMatch, () => {});
 
