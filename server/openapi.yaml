@@ -645,6 +645,283 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /messages:
+    get:
+      operationId: listMessages
+      summary: List the user's conversation, newest first
+      security: [userSession: []]
+      parameters:
+        [
+          { $ref: '#/components/parameters/Cursor' },
+          { $ref: '#/components/parameters/Limit' },
+        ]
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/Error'
+  /messages/{id}/attachment:
+    get:
+      operationId: getMessageAttachment
+      summary: Download the image of a message in the user's conversation
+      security: [userSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/webp:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+  /me/unread-counts:
+    get:
+      operationId: getUnreadCounts
+      summary: Count unread replies and notifications, each up to 100
+      security: [userSession: []]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCounts'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notification-prefs:
+    get:
+      operationId: getNotificationPrefs
+      summary: Read the four toggles and this session's push token
+      security: [userSession: []]
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPrefs'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateNotificationPrefs
+      summary: Change toggles, or register this session's push token
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationPrefsChanges'
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPrefs'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications:
+    get:
+      operationId: listNotifications
+      summary: List the inbox, newest first
+      security: [userSession: []]
+      parameters:
+        [
+          { $ref: '#/components/parameters/Cursor' },
+          { $ref: '#/components/parameters/Limit' },
+        ]
+      responses:
+        '200':
+          description: One page, in the language of `Accept-Language`.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/Notification' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+  /me/notifications/read:
+    post:
+      operationId: markNotificationsRead
+      summary: Mark one notification as read, or all of them without `id`
+      security: [userSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                id: { type: string, minLength: 1, maxLength: 100 }
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/conversations:
+    get:
+      operationId: listStaffConversations
+      summary: List conversations, unanswered first, then by latest message
+      security: [staffSession: []]
+      parameters:
+        [
+          { $ref: '#/components/parameters/Cursor' },
+          { $ref: '#/components/parameters/Limit' },
+        ]
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffConversation' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/conversations/{id}:
+    get:
+      operationId: getStaffConversation
+      summary: Read a conversation, with its user's membership
+      security: [staffSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The conversation.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffConversation'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffConversation
+      summary: Mark a conversation as answered without a reply, or reopen it
+      security: [staffSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [unanswered]
+              properties:
+                unanswered: { type: boolean }
+      responses:
+        '200':
+          description: The conversation.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffConversation'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/conversations/{id}/messages:
+    get:
+      operationId: listStaffMessages
+      summary: List a conversation's messages, newest first
+      security: [staffSession: []]
+      parameters:
+        [
+          { $ref: '#/components/parameters/Id' },
+          { $ref: '#/components/parameters/Cursor' },
+          { $ref: '#/components/parameters/Limit' },
+        ]
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: sendStaffReply
+      summary: Reply as the team, which also marks the user's messages as read
+      description: >-
+        `body` may be blank when there is an `image`. A repeated
+        `clientMessageId` returns the first reply and stores nothing.
+      security: [staffSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [body]
+              properties:
+                body: { type: string, maxLength: 4000 }
+                clientMessageId: { type: string, minLength: 1, maxLength: 100 }
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                body: { type: string, maxLength: 4000 }
+                clientMessageId: { type: string, minLength: 1, maxLength: 100 }
+                image:
+                  description: JPEG or PNG, at most 20 MB.
+                  type: string
+                  format: binary
+      responses:
+        '201':
+          description: The reply.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/conversations/{id}/read:
+    post:
+      operationId: markStaffConversationRead
+      summary: Mark the user's messages as read
+      security: [staffSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/messages/{id}/attachment:
+    get:
+      operationId: getStaffMessageAttachment
+      summary: Download the image of a message
+      security: [staffSession: []]
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '200':
+          description: The image.
+          content:
+            image/webp:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
   securitySchemes:
     userSession:
@@ -1269,3 +1546,146 @@ components:
         kid: { type: string }
         alg: { type: string, enum: [ES256] }
         use: { type: string, enum: [sig] }
+
+    SenderRole: { type: string, enum: [member, staff] }
+    Message:
+      type: object
+      required:
+        [
+          id,
+          conversationId,
+          sequence,
+          clientMessageId,
+          senderRole,
+          body,
+          attachmentUrl,
+          sentAt,
+          readAt,
+        ]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        conversationId:
+          $ref: '#/components/schemas/Id'
+        sequence:
+          description: Counts from 1 within the conversation, without gaps.
+          type: integer
+        clientMessageId:
+          $ref: '#/components/schemas/NullableString'
+        senderRole:
+          $ref: '#/components/schemas/SenderRole'
+        body: { type: string }
+        attachmentUrl:
+          description: Needs the session that read the message.
+          type: string
+          nullable: true
+        sentAt:
+          $ref: '#/components/schemas/Timestamp'
+        readAt:
+          $ref: '#/components/schemas/NullableTimestamp'
+    MessagePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    StaffConversation:
+      type: object
+      required: [id, unanswered, unreadCount, lastMessageAt, lastMessage, user]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        unanswered: { type: boolean }
+        unreadCount:
+          description: The user's messages that staff have not read.
+          type: integer
+        lastMessageAt:
+          $ref: '#/components/schemas/Timestamp'
+        lastMessage:
+          type: object
+          required: [senderRole, body, hasAttachment]
+          properties:
+            senderRole:
+              $ref: '#/components/schemas/SenderRole'
+            body: { type: string }
+            hasAttachment: { type: boolean }
+        user:
+          type: object
+          required:
+            [
+              id,
+              fullName,
+              email,
+              photoUrl,
+              language,
+              memberNumber,
+              membershipStatus,
+              membershipEndDate,
+            ]
+          properties:
+            id:
+              $ref: '#/components/schemas/Id'
+            fullName: { type: string }
+            email:
+              $ref: '#/components/schemas/NullableString'
+            photoUrl:
+              $ref: '#/components/schemas/ImageUrl'
+            language:
+              $ref: '#/components/schemas/Language'
+            memberNumber:
+              $ref: '#/components/schemas/NullableString'
+            membershipStatus:
+              $ref: '#/components/schemas/MembershipStatus'
+            membershipEndDate:
+              $ref: '#/components/schemas/NullableDate'
+    UnreadCounts:
+      type: object
+      required: [messages, notifications]
+      properties:
+        messages: { type: integer }
+        notifications: { type: integer }
+    NotificationPrefs:
+      type: object
+      required: [news, projectUpdates, membershipReminders, replies, pushToken]
+      properties:
+        news: { type: boolean }
+        projectUpdates: { type: boolean }
+        membershipReminders: { type: boolean }
+        replies: { type: boolean }
+        pushToken:
+          $ref: '#/components/schemas/NullableString'
+    NotificationPrefsChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        news: { type: boolean }
+        projectUpdates: { type: boolean }
+        membershipReminders: { type: boolean }
+        replies: { type: boolean }
+        pushToken:
+          description: Null unregisters. A token belongs to the session that registered it last.
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 512
+    Notification:
+      type: object
+      required: [id, kind, title, body, data, createdAt, readAt]
+      properties:
+        id: { type: string, description: Unique within one user's inbox. }
+        kind:
+          {
+            type: string,
+            enum: [news, projectUpdate, membershipReminder, reply],
+          }
+        title: { type: string }
+        body: { type: string }
+        data:
+          description: Holds `newsId` or `projectId` for the kinds that open one.
+          type: object
+          additionalProperties: { type: string }
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        readAt:
+          $ref: '#/components/schemas/NullableTimestamp'
