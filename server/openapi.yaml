@@ -1377,7 +1377,7 @@ components:
       type: string
       maxLength: 320
       description: Trimmed, and compared without case.
-    FullName: { type: string, maxLength: 100 }
+    FullName: { type: string, maxLength: 120 }
     CurrentPassword: { type: string, maxLength: 256 }
     NewPassword: { type: string, minLength: 10, maxLength: 256 }
     MailedCode:
