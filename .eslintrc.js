@@ -54,6 +54,50 @@ const COLOR_LITERALS = [
   'TemplateElement[value.raw=/^(rgb|hsl)a?\\(/]',
 ].map(selector => ({ selector, message: 'Import colours from src/theme/.' }));
 
+// Node and Chromium have these APIs, so neither Jest nor the preview notices their use.
+const HERMES_MESSAGE =
+  'This API is not guaranteed under Hermes on both platforms.';
+
+const NON_HERMES_STATIC_MEMBERS = Object.entries({
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  URL: ['canParse', 'parse'],
+}).flatMap(([object, properties]) =>
+  properties.map(property => ({ object, property, message: HERMES_MESSAGE })),
+);
+
+const NON_HERMES_METHODS = [
+  'formatRange',
+  'formatRangeToParts',
+  'formatToParts',
+  'throwIfAborted',
+  'toSorted',
+].map(property => ({ property, message: HERMES_MESSAGE }));
+
+const NON_HERMES_GLOBALS = [
+  'Buffer',
+  'Iterator',
+  'ReadableStream',
+  'TextDecoder',
+  'crypto',
+  'document',
+  'localStorage',
+  'sessionStorage',
+  'structuredClone',
+].map(name => ({ name, message: HERMES_MESSAGE }));
+
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': [
     'error',
@@ -99,6 +143,17 @@ module.exports = {
         TRANSPORT_IMPORTS,
         SERVICE_IMPORTS,
       ),
+    },
+    {
+      files: ['./index.js', './App.jsx', 'src/**'],
+      rules: {
+        'no-restricted-globals': ['error', ...NON_HERMES_GLOBALS],
+        'no-restricted-properties': [
+          'error',
+          ...NON_HERMES_STATIC_MEMBERS,
+          ...NON_HERMES_METHODS,
+        ],
+      },
     },
     { files: ['src/api/**'], rules: restrictImports(NATIVE_IMPORTS) },
     { files: ['./index.js', 'src/native/**'], rules: restrictImports() },
