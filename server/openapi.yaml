@@ -922,6 +922,238 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /donations/{id}/flags:
+    post:
+      operationId: flagDonation
+      summary: Flag a wall entry for staff
+      description: Takes no body. A repeat from the same client changes nothing.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/auth/login:
+    post:
+      operationId: signInStaffUser
+      summary: Start a staff session
+      description: >-
+        Sets the session cookie. With a correct password, a 422 has the code
+        `totp_required` when `totpCode` is missing, or `totp_enrolment_required`
+        when the account has no authenticator yet.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffCredentials'
+      responses:
+        '200':
+          description: The signed-in staff user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffIdentity'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/auth/totp-enrolment:
+    post:
+      operationId: startTotpEnrolment
+      summary: Issue a TOTP secret, which the next sign-in confirms
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffCredentials'
+      responses:
+        '200':
+          description: The secret, as base32, as an otpauth URI and as a QR code.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [secret, uri, qrCodeUrl]
+                properties:
+                  secret: { type: string }
+                  uri: { type: string }
+                  qrCodeUrl: { type: string }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/auth/logout:
+    post:
+      operationId: signOutStaffUser
+      summary: End the staff session
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/auth/me:
+    get:
+      operationId: getStaffIdentity
+      summary: Read the signed-in staff user
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The signed-in staff user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffIdentity'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/auth/password:
+    post:
+      operationId: changeStaffPassword
+      summary: Change the caller's password and end their other sessions
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [currentPassword, newPassword]
+              properties:
+                currentPassword: { type: string, maxLength: 1000 }
+                newPassword: { type: string, maxLength: 1000 }
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/users:
+    get:
+      operationId: listStaffUsers
+      summary: List staff users by e-mail address
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/StaffUser'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffUser
+      summary: Create a staff user
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email, role, password]
+              properties:
+                email: { type: string, maxLength: 320 }
+                fullName: { type: string, maxLength: 200, nullable: true }
+                role:
+                  $ref: '#/components/schemas/StaffRole'
+                password: { type: string, maxLength: 1000 }
+      responses:
+        '201':
+          description: The new staff user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffUser'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/users/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getStaffUser
+      summary: Read a staff user
+      security: [adminSession: []]
+      responses:
+        '200':
+          description: The staff user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffUser'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffUser
+      summary: Change, disable or reset a staff user
+      description: >-
+        Any change of access ends that user's sessions. Disabling or demoting
+        the last enabled admin is a 409 `last_admin`.
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                fullName: { type: string, maxLength: 200, nullable: true }
+                role:
+                  $ref: '#/components/schemas/StaffRole'
+                disabled: { type: boolean }
+                password: { type: string, maxLength: 1000, nullable: true }
+                resetTotp: { type: boolean }
+      responses:
+        '200':
+          description: The staff user.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffUser'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/audit-events:
+    get:
+      operationId: listAuditEvents
+      summary: List staff writes and exports, newest first
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - name: staffUserId
+          in: query
+          schema:
+            $ref: '#/components/schemas/Id'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/AuditEvent'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
   securitySchemes:
     userSession:
@@ -1689,3 +1921,59 @@ components:
           $ref: '#/components/schemas/Timestamp'
         readAt:
           $ref: '#/components/schemas/NullableTimestamp'
+
+    StaffRole: { type: string, enum: [editor, admin] }
+    StaffCredentials:
+      type: object
+      required: [email, password]
+      properties:
+        email: { type: string, maxLength: 320 }
+        password: { type: string, maxLength: 1000 }
+        totpCode: { type: string, maxLength: 20, nullable: true }
+    StaffIdentity:
+      type: object
+      required: [id, email, fullName, role]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        email: { type: string }
+        fullName:
+          $ref: '#/components/schemas/NullableString'
+        role:
+          $ref: '#/components/schemas/StaffRole'
+    StaffUser:
+      allOf:
+        - $ref: '#/components/schemas/StaffIdentity'
+        - type: object
+          required: [disabled, totpEnrolled, createdAt]
+          properties:
+            disabled: { type: boolean }
+            totpEnrolled: { type: boolean }
+            createdAt:
+              $ref: '#/components/schemas/Timestamp'
+    AuditEvent:
+      type: object
+      required:
+        [
+          id,
+          staffUserId,
+          staffUserName,
+          action,
+          resourceType,
+          resourceId,
+          changedFields,
+          createdAt,
+        ]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        staffUserId:
+          $ref: '#/components/schemas/Id'
+        staffUserName: { type: string }
+        action: { type: string }
+        resourceType: { type: string }
+        resourceId:
+          $ref: '#/components/schemas/NullableString'
+        changedFields: { type: array, items: { type: string } }
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
