@@ -40,11 +40,33 @@ export async function findSession({ database, clock }, token) {
   return { sessionId, user };
 }
 
+/**
+ * Deletes a user's sessions, except `keptSessionId`, and returns their ids. Pass
+ * them to `disconnectSessions` once the transaction has committed.
+ */
+export async function deleteSessions(
+  transaction,
+  userId,
+  keptSessionId = null,
+) {
+  const sessions = await transaction('sessions')
+    .where({ userId })
+    .whereNot({ id: keptSessionId })
+    .delete()
+    .returning('id');
+  return sessions.map(session => session.id);
+}
+
 /** Closes the sockets of ended sessions on every instance. */
 export function disconnectSessions({ io }, sessionIds) {
   for (const sessionId of sessionIds) {
     io.in(getSessionRoom(sessionId)).disconnectSockets(true);
   }
+}
+
+export async function endSession(context, sessionId) {
+  await context.database('sessions').where({ id: sessionId }).delete();
+  disconnectSessions(context, [sessionId]);
 }
 
 export async function purgeIdleSessions({ database, clock }) {

@@ -1,1 +1,5 @@
-export const erasureJobs = {};
+import { deleteImages } from './images.js';
+
+export const erasureJobs = {
+  deleteImages: { run: deleteImages },
+};
