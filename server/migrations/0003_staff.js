@@ -7,6 +7,10 @@ export const up = knex =>
       password_hash text NOT NULL,
       role text NOT NULL CHECK (role IN ('editor', 'admin')),
       disabled boolean NOT NULL DEFAULT false,
+      totp_secret text,
+      -- The time step of the last accepted code. NULL until a code confirms
+      -- the enrolment.
+      totp_last_counter bigint,
       created_at timestamptz(3) NOT NULL DEFAULT now()
     );
 
@@ -29,6 +33,7 @@ export const up = knex =>
       created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
     );
     CREATE INDEX audit_events_created_at_index ON audit_events (created_at, id);
+    CREATE INDEX audit_events_staff_user_index ON audit_events (staff_user_id, created_at, id);
   `);
 
 export const down = knex =>

@@ -35,3 +35,18 @@ export async function purgeExpiredStaffSessions({ database, clock }) {
     .where('expires_at', '<=', clock.now())
     .delete();
 }
+
+export async function endStaffSession(database, sessionId) {
+  await database('staff_sessions').where({ id: sessionId }).delete();
+}
+
+export async function endStaffSessions(
+  database,
+  staffUserId,
+  { exceptSessionId } = {},
+) {
+  await database('staff_sessions')
+    .where({ staffUserId })
+    .whereNot(exceptSessionId ? { id: exceptSessionId } : {})
+    .delete();
+}
