@@ -1,0 +1,7 @@
+export const membersArea = {
+  resources: [],
+  routes: [],
+  menuItems: [],
+  dashboardCards: [],
+  messages: { en: {}, fr: {} },
+};

@@ -1,0 +1,110 @@
+import { colors, tones } from './tokens.js';
+
+const defineText = (fontSize, lineHeight, fontWeight) => ({
+  fontSize: `${fontSize / 16}rem`,
+  lineHeight: lineHeight / fontSize,
+  fontWeight,
+});
+
+const inputDefaults = { variant: 'outlined', fullWidth: true, margin: 'dense' };
+
+export const theme = {
+  palette: {
+    primary: { main: colors.primary, dark: colors.primaryDark },
+    secondary: { main: colors.navy },
+    success: { main: tones.success.color },
+    warning: { main: tones.warning.color },
+    error: { main: tones.danger.color },
+    info: { main: colors.primary },
+    text: { primary: colors.text, secondary: colors.textMuted },
+    background: { default: colors.background, paper: colors.surface },
+    divider: colors.border,
+  },
+  shape: { borderRadius: 12 },
+  typography: {
+    fontFamily: 'Inter, sans-serif',
+    fontWeightMedium: 600,
+    h1: { ...defineText(26, 32, 800), letterSpacing: '-0.02em' },
+    h2: defineText(17, 24, 700),
+    h3: { ...defineText(26, 32, 800), letterSpacing: '-0.02em' },
+    h6: defineText(19, 26, 700),
+    subtitle1: defineText(15, 20, 600),
+    subtitle2: defineText(13, 18, 600),
+    body1: defineText(15, 22, 400),
+    body2: defineText(13, 18, 400),
+    button: { ...defineText(14, 20, 600), textTransform: 'none' },
+  },
+  components: {
+    MuiCssBaseline: {
+      styleOverrides: {
+        '.Mui-focusVisible.MuiButtonBase-root': {
+          outline: `2px solid ${colors.primaryBright}`,
+          outlineOffset: -2,
+        },
+      },
+    },
+    // Only h1 and h2 are headings: h3 is a figure, and the subtitles are strong text.
+    MuiTypography: {
+      defaultProps: {
+        variantMapping: { h3: 'p', subtitle1: 'p', subtitle2: 'p' },
+      },
+    },
+    MuiCard: {
+      defaultProps: { variant: 'outlined' },
+      styleOverrides: { root: { borderRadius: 16 } },
+    },
+    MuiButton: {
+      defaultProps: { disableElevation: true },
+      styleOverrides: {
+        root: {
+          minHeight: 44,
+          paddingInline: 16,
+          borderRadius: 14,
+          flexShrink: 0,
+        },
+      },
+    },
+    MuiIconButton: {
+      styleOverrides: { root: { minWidth: 44, minHeight: 44 } },
+    },
+    MuiTextField: { defaultProps: inputDefaults },
+    MuiFormControl: { defaultProps: inputDefaults },
+    MuiAutocomplete: { defaultProps: { fullWidth: true } },
+    MuiOutlinedInput: {
+      styleOverrides: {
+        // iOS zooms into a focused field whose text is below 16 px.
+        root: { backgroundColor: colors.surface, fontSize: '1rem' },
+        input: { minHeight: '1.95em' },
+        notchedOutline: { borderColor: colors.inputBorder },
+      },
+    },
+    MuiInputLabel: {
+      styleOverrides: {
+        root: {
+          fontSize: '1rem',
+          '&.MuiInputLabel-sizeSmall:not(.MuiInputLabel-shrink)': { top: 4 },
+        },
+      },
+    },
+    MuiTableCell: {
+      styleOverrides: {
+        root: { borderColor: colors.border, fontSize: '0.875rem' },
+        head: { color: colors.textMuted, fontWeight: 600 },
+      },
+    },
+    MuiLinearProgress: {
+      styleOverrides: {
+        root: {
+          height: 6,
+          borderRadius: 3,
+          backgroundColor: tones.primary.tint,
+        },
+        bar: { borderRadius: 3 },
+      },
+    },
+    MuiDialog: { styleOverrides: { paper: { borderRadius: 20, margin: 16 } } },
+    MuiDialogActions: {
+      styleOverrides: { root: { padding: 16, flexWrap: 'wrap' } },
+    },
+  },
+};

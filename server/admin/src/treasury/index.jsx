@@ -1,0 +1,7 @@
+export const treasuryArea = {
+  resources: [],
+  routes: [],
+  menuItems: [],
+  dashboardCards: [],
+  messages: { en: {}, fr: {} },
+};
