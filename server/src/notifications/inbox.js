@@ -1,0 +1,75 @@
+import { addToInstant } from '../lib/dates.js';
+import { enqueueJob } from '../lib/jobQueue.js';
+import { fetchPage } from '../lib/pagination.js';
+import { selectSubscribedUsers } from './prefs.js';
+import { renderNotification } from './renderNotification.js';
+
+const RETENTION_DAYS = 365;
+
+/** A batch is one transaction and one push job. */
+export const RECIPIENT_BATCH_SIZE = 1000;
+
+/** graphile-worker runs lower values first, so receipts and codes never wait for bulk work. */
+export const BULK_JOB_PRIORITY = 10;
+
+/**
+ * Stores `notification` (`{ id, kind, data?, textValues, createdAt }`) for each
+ * of `userIds` whose toggle is on, and enqueues its push. Returns the users who
+ * did not have it yet, so a repeated call reaches nobody twice.
+ */
+export async function notifyUsers(
+  transaction,
+  userIds,
+  notification,
+  jobOptions,
+) {
+  const subscribedUserIds = await selectSubscribedUsers(
+    transaction,
+    notification.kind,
+  )
+    .whereIn('users.id', userIds)
+    // The lock keeps a concurrent account deletion from failing the insert.
+    .forKeyShare('users')
+    .pluck('users.id');
+  if (subscribedUserIds.length === 0) {
+    return [];
+  }
+  const insertedRows = await transaction('notifications')
+    .insert(
+      subscribedUserIds.map(userId => ({ userId, data: {}, ...notification })),
+    )
+    .onConflict(['user_id', 'id'])
+    .ignore()
+    .returning('user_id');
+  const notifiedUserIds = insertedRows.map(row => row.userId);
+  if (notifiedUserIds.length > 0) {
+    await enqueueJob(
+      transaction,
+      'pushNotification',
+      { notificationId: notification.id, userIds: notifiedUserIds },
+      jobOptions,
+    );
+  }
+  return notifiedUserIds;
+}
+
+export function listNotifications(database, userId, { language, ...page }) {
+  return fetchPage(database('notifications').where({ userId }), {
+    ...page,
+    orderBy: { createdAt: 'created_at', id: 'id' },
+    mapRow: row => ({
+      ...renderNotification(row, language),
+      createdAt: row.createdAt,
+      readAt: row.readAt,
+    }),
+  });
+}
+
+export function selectUnreadNotifications(database, userId) {
+  return database('notifications').where({ userId, readAt: null });
+}
+
+export async function purgeOldNotifications({ database, clock }) {
+  const cutoff = addToInstant(clock.now(), { days: -RETENTION_DAYS });
+  await database('notifications').where('created_at', '<', cutoff).delete();
+}
