@@ -1,3 +1,7 @@
+import { MEGABYTE } from '../lib/uploads.js';
+
+export const PHOTO_MAX_BYTES = 5 * MEGABYTE;
+
 const HOUR_SECONDS = 60 * 60;
 
 // A mobile operator or an event's Wi-Fi puts many users behind one IP address,

@@ -1,16 +1,14 @@
 import { eraseUser } from '../erasure/service.js';
 import { consumeRateLimit } from '../lib/rateLimits.js';
-import { MEGABYTE, readUpload } from '../lib/uploads.js';
+import { readUpload } from '../lib/uploads.js';
 import { registerUser, signIn } from './credentials.js';
-import { PHOTO_UPLOADS_PER_USER } from './limits.js';
+import { PHOTO_MAX_BYTES, PHOTO_UPLOADS_PER_USER } from './limits.js';
 import { requestMailedCode } from './mailedCodes.js';
 import { changePassword, requirePassword, resetPassword } from './passwords.js';
 import { removePhoto, replacePhoto } from './photos.js';
 import { buildProfile, updateProfile } from './profile.js';
 import { readAddressRequest } from './requests.js';
 import { endSession } from './sessions.js';
-
-const PHOTO_MAX_BYTES = 5 * MEGABYTE;
 
 function registerSessionRoutes(router, context) {
   async function sendSession(response, { token, user }) {
