@@ -1,2 +1,12 @@
+import { PaymentStatusScreen } from '../screens/payments/PaymentStatusScreen';
+import { ReceiptScreen } from '../screens/payments/ReceiptScreen';
+
 /** @type {import('./stackRoutes').StackRoute[]} */
-export const donationRoutes = [];
+export const donationRoutes = [
+  {
+    name: 'PaymentStatus',
+    component: PaymentStatusScreen,
+    path: 'payments/:paymentId',
+  },
+  { name: 'Receipt', component: ReceiptScreen },
+];

@@ -1,0 +1,47 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { usePayment } from './usePayment';
+
+export const POLL_INTERVAL_MS = 3_000;
+export const POLL_TIMEOUT_MS = 60_000;
+
+/**
+ * Polls a pending payment for POLL_TIMEOUT_MS. `restartPolling` and each return
+ * to the foreground fetch at once and start a new period.
+ */
+export const usePaymentPolling = paymentId => {
+  const [periodIndex, setPeriodIndex] = useState(0);
+  const [expiredPeriodIndex, setExpiredPeriodIndex] = useState(null);
+  const isPolling = periodIndex !== expiredPeriodIndex;
+
+  const query = usePayment(paymentId, {
+    refetchInterval: ({ state }) =>
+      isPolling && state.data?.status === 'pending' && POLL_INTERVAL_MS,
+  });
+  const { refetch } = query;
+
+  const restartPolling = useCallback(() => {
+    setPeriodIndex(index => index + 1);
+    refetch({ cancelRefetch: false });
+  }, [refetch]);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setExpiredPeriodIndex(periodIndex),
+      POLL_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [periodIndex]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        restartPolling();
+      }
+    });
+    return () => subscription.remove();
+  }, [restartPolling]);
+
+  return { query, isPolling, restartPolling };
+};
