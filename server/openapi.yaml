@@ -645,6 +645,138 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /news:
+    get:
+      operationId: listNews
+      summary: List published news, newest first
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsList'
+        default:
+          $ref: '#/components/responses/Error'
+  /news/{id}:
+    get:
+      operationId: getNewsItem
+      summary: Read a news item
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The news item.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports:
+    get:
+      operationId: listReports
+      summary: List published reports, newest first
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportList'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports/{id}/file:
+    get:
+      operationId: getReportFile
+      summary: Download a report
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The PDF. A `Range` request gets a 206.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+  /pages:
+    get:
+      operationId: listPages
+      summary: List the information pages, in staff's order
+      description: A page that lacks the language of `Accept-Language` comes in the other one.
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of the list.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PageList'
+        default:
+          $ref: '#/components/responses/Error'
+  /pages/{slug}:
+    get:
+      operationId: getPage
+      summary: Read an information page
+      description: A page that lacks the language of `Accept-Language` comes in the other one.
+      security: []
+      parameters:
+        - {
+            name: slug,
+            in: path,
+            required: true,
+            schema: { type: string, maxLength: 200 },
+          }
+      responses:
+        '200':
+          description: The information page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Page'
+        default:
+          $ref: '#/components/responses/Error'
+  /search:
+    get:
+      operationId: searchContent
+      summary: Search published content
+      description: >-
+        Every word of two characters or more must match, as a prefix or by its
+        stem. Each group holds at most 10 results: title matches, then the
+        others, each newest first.
+      security: []
+      parameters:
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            allowEmptyValue: true,
+            schema: { type: string, maxLength: 200, default: '' },
+          }
+      responses:
+        '200':
+          description: The results.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SearchResults'
+        default:
+          $ref: '#/components/responses/Error'
+
   /messages:
     get:
       operationId: listMessages
@@ -1778,6 +1910,158 @@ components:
         kid: { type: string }
         alg: { type: string, enum: [ES256] }
         use: { type: string, enum: [sig] }
+
+    NewsList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          { type: array, items: { $ref: '#/components/schemas/NewsSummary' } }
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    NewsItem:
+      allOf:
+        - $ref: '#/components/schemas/NewsSummary'
+        - type: object
+          required: [body, shareUrl]
+          properties:
+            body: { type: string, description: Sanitised HTML. }
+            shareUrl: { type: string }
+    Report:
+      type: object
+      required:
+        [id, title, periodLabel, fileId, fileUrl, sizeBytes, publishedAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title: { type: string }
+        periodLabel: { type: string }
+        fileId:
+          {
+            type: string,
+            format: uuid,
+            description: Changes when staff replace the file.,
+          }
+        fileUrl: { type: string }
+        sizeBytes: { type: integer }
+        publishedAt:
+          $ref: '#/components/schemas/Timestamp'
+    ReportList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Report' } }
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    PageSummary:
+      type: object
+      required: [id, slug, language, title]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        slug: { type: string }
+        language:
+          $ref: '#/components/schemas/Language'
+        title: { type: string }
+    PageList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          { type: array, items: { $ref: '#/components/schemas/PageSummary' } }
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    Page:
+      allOf:
+        - $ref: '#/components/schemas/PageSummary'
+        - type: object
+          required: [body, updatedAt]
+          properties:
+            body: { type: string, description: Sanitised HTML. }
+            updatedAt:
+              $ref: '#/components/schemas/Timestamp'
+    TextSegments:
+      type: array
+      description: Consecutive runs of plain text.
+      items:
+        type: object
+        required: [text, isMatch]
+        properties:
+          text: { type: string }
+          isMatch: { type: boolean }
+    SearchHighlights:
+      type: object
+      description: '`excerptSegments` is empty when the title holds every word.'
+      required: [titleSegments, excerptSegments]
+      properties:
+        titleSegments:
+          $ref: '#/components/schemas/TextSegments'
+        excerptSegments:
+          $ref: '#/components/schemas/TextSegments'
+    ProjectMatch:
+      type: object
+      required: [id, title, summary, domain, coverUrl]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title: { type: string }
+        summary: { type: string }
+        domain:
+          $ref: '#/components/schemas/Domain'
+        coverUrl:
+          $ref: '#/components/schemas/ImageUrl'
+    SearchResults:
+      type: object
+      required: [projects, news, reports, pages]
+      properties:
+        projects:
+          {
+            type: array,
+            items:
+              {
+                allOf:
+                  [
+                    { $ref: '#/components/schemas/ProjectMatch' },
+                    { $ref: '#/components/schemas/SearchHighlights' },
+                  ],
+              },
+          }
+        news:
+          {
+            type: array,
+            items:
+              {
+                allOf:
+                  [
+                    { $ref: '#/components/schemas/NewsSummary' },
+                    { $ref: '#/components/schemas/SearchHighlights' },
+                  ],
+              },
+          }
+        reports:
+          {
+            type: array,
+            items:
+              {
+                allOf:
+                  [
+                    { $ref: '#/components/schemas/Report' },
+                    { $ref: '#/components/schemas/SearchHighlights' },
+                  ],
+              },
+          }
+        pages:
+          {
+            type: array,
+            items:
+              {
+                allOf:
+                  [
+                    { $ref: '#/components/schemas/PageSummary' },
+                    { $ref: '#/components/schemas/SearchHighlights' },
+                  ],
+              },
+          }
 
     SenderRole: { type: string, enum: [member, staff] }
     Message:
