@@ -9,11 +9,8 @@ function formatMemberNumber(year, sequence) {
   return `M-${year}-${String(sequence).padStart(SEQUENCE_DIGIT_COUNT, '0')}`;
 }
 
-/**
- * Records numbers that match MEMBER_NUMBER_PATTERN as issued, and returns those
- * that were still free. Each year's counter moves past them.
- */
-export async function reserveMemberNumbers(transaction, memberNumbers) {
+/** Moves each year's counter past `memberNumbers`, which match MEMBER_NUMBER_PATTERN. */
+export async function advanceMemberNumberCounters(transaction, memberNumbers) {
   await transaction.raw(
     `INSERT INTO yearly_counters (name, year, last_value)
      SELECT ?, split_part(number, '-', 2)::integer, max(split_part(number, '-', 3)::bigint)
@@ -22,6 +19,11 @@ export async function reserveMemberNumbers(transaction, memberNumbers) {
        SET last_value = greatest(yearly_counters.last_value, excluded.last_value)`,
     [COUNTER_NAME, memberNumbers],
   );
+}
+
+/** Records `memberNumbers` as issued, and returns those that were still free. */
+export async function reserveMemberNumbers(transaction, memberNumbers) {
+  await advanceMemberNumberCounters(transaction, memberNumbers);
   const { rows } = await transaction.raw(
     `INSERT INTO member_numbers SELECT unnest(?::text[])
      ON CONFLICT DO NOTHING RETURNING member_number`,

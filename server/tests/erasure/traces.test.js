@@ -1,0 +1,103 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { readMailedCode } from '../fixtures/memberships.js';
+import { createUserWithAllRecords } from '../fixtures/personalData.js';
+import { useTestServer } from '../support/useTestServer.js';
+import {
+  dumpDatabase,
+  findTraces,
+  listCascadingTables,
+  listMediaFiles,
+  listPersonalTables,
+} from './inspection.js';
+
+const server = useTestServer();
+
+let user;
+
+beforeEach(async () => {
+  user = await createUserWithAllRecords(server);
+});
+
+function deleteAccount() {
+  const { headers, password } = user;
+  return server.api.delete('/me').set(headers).send({ password }).expect(204);
+}
+
+async function eraseByMailedCode() {
+  const { email } = user;
+  await server.api.post('/erasure-requests').send({ email }).expect(204);
+  const code = await readMailedCode(server, email);
+  await server.api
+    .post('/erasure-requests/confirm')
+    .send({ email, code })
+    .expect(204);
+}
+
+test('createUserWithAllRecords fills every table that can hold personal data', async () => {
+  const rowsByTable = await dumpDatabase(server.database);
+
+  const tableNames = await listPersonalTables(server.database);
+
+  expect(tableNames).toEqual(
+    expect.arrayContaining(['messages', 'mailed_codes']),
+  );
+  expect(tableNames.filter(name => rowsByTable[name].length === 0)).toEqual([]);
+});
+
+test('the search finds every value and file before the erasure', async () => {
+  const traces = await findTraces(server.database, user.personalValues);
+
+  expect(new Set(traces.map(trace => trace.value))).toEqual(
+    new Set(user.personalValues),
+  );
+  expect(await listMediaFiles(server.config)).not.toEqual([]);
+});
+
+describe.each([
+  ['deleting the account', deleteAccount],
+  ['a confirmed erasure request', eraseByMailedCode],
+])('%s', (_, erasePerson) => {
+  test('leaves no personal value in any table, job or file', async () => {
+    await erasePerson();
+
+    expect(await findTraces(server.database, user.personalValues)).toEqual([]);
+    expect(await listMediaFiles(server.config)).toEqual([]);
+  });
+
+  test('empties every table that belongs to the user', async () => {
+    await erasePerson();
+
+    const rowsByTable = await dumpDatabase(server.database);
+    const tableNames = await listCascadingTables(server.database);
+    expect(tableNames.filter(name => rowsByTable[name].length > 0)).toEqual([]);
+  });
+
+  test('lets the waiting jobs finish without mail, and leaves no id', async () => {
+    await erasePerson();
+    const mailCount = server.sentMail.length;
+
+    await server.runJobs();
+
+    const failedJobs = await server
+      .database('graphile_worker.jobs')
+      .whereNotNull('last_error');
+    expect(failedJobs).toEqual([]);
+    expect(server.sentMail).toHaveLength(mailCount);
+    expect(await findTraces(server.database, [user.id, user.photoId])).toEqual(
+      [],
+    );
+  });
+
+  test('keeps amounts, dates and receipt numbers', async () => {
+    const listPayments = () =>
+      server
+        .database('payments')
+        .orderBy('id')
+        .select('amount_minor', 'currency', 'paid_at', 'receipt_number');
+    const expectedPayments = await listPayments();
+
+    await erasePerson();
+
+    expect(await listPayments()).toEqual(expectedPayments);
+  });
+});
