@@ -1,0 +1,94 @@
+import { z } from 'zod/v3';
+
+import { countCodePoints } from '../../utils/countCodePoints';
+import { createFormValidator } from '../../utils/createFormValidator';
+import { parseAmount } from '../../utils/parseAmount';
+
+const MIN_GROUPED_AMOUNT_CENTS = 100_000;
+
+/** Formats an amount so that parseAmount reads it back: "1,500" euros would be ambiguous. */
+export const formatAmountInput = (amountMinor, currency, { formatAmount }) =>
+  formatAmount(amountMinor, currency, {
+    exact: amountMinor >= MIN_GROUPED_AMOUNT_CENTS,
+  });
+
+/** Returns `{ amountMinor }` for an amount within its currency's limits, else `{ errorCode }`. */
+export const parseDonationAmount = ({ amountText, currency }, config) => {
+  const { minAmountMinor, maxAmountMinor } = config.currencies[currency];
+  const result = parseAmount(amountText, currency);
+  if (result.amountMinor < minAmountMinor) {
+    return { errorCode: 'amount_too_small' };
+  }
+  if (result.amountMinor > maxAmountMinor) {
+    return { errorCode: 'amount_too_large' };
+  }
+  return result;
+};
+
+/** Validates the text fields. parseDonationAmount checks the amount at each keystroke. */
+export const createDonationValidator = ({ limits }, isSignedIn) => {
+  const guestFields = {
+    guestName: z
+      .string()
+      .trim()
+      .min(1, 'required')
+      .refine(
+        name => countCodePoints(name) <= limits.nameMaxLength,
+        'too_long',
+      ),
+    guestEmail: z.string().trim().min(1, 'required').email('invalid_email'),
+  };
+  return createFormValidator(
+    z.object({
+      ...(!isSignedIn && guestFields),
+      publicMessage: z
+        .string()
+        .refine(
+          message => countCodePoints(message) <= limits.publicMessageMaxLength,
+          'public_message_too_long',
+        ),
+    }),
+  );
+};
+
+export const buildInitialValues = (currency, config, formatters) => {
+  const presets = config.currencies[currency].presetAmountsMinor;
+  return {
+    projectId: null,
+    currency,
+    amountText: formatAmountInput(presets[1], currency, formatters),
+    guestName: '',
+    guestEmail: '',
+    anonymous: false,
+    publicMessage: '',
+  };
+};
+
+export const buildValuesFromPayment = (payment, formatters) => ({
+  projectId: payment.projectId ?? null,
+  currency: payment.currency,
+  amountText: formatAmountInput(
+    payment.amountMinor,
+    payment.currency,
+    formatters,
+  ),
+  guestName: payment.payerName ?? '',
+  guestEmail: payment.payerEmail ?? '',
+  anonymous: payment.anonymous,
+  publicMessage: payment.publicMessage ?? '',
+});
+
+export const buildDonationRequest = (
+  values,
+  { amountMinor, projectId, isSignedIn },
+) => ({
+  amountMinor,
+  currency: values.currency,
+  projectId,
+  anonymous: values.anonymous,
+  publicMessage: values.publicMessage.trim() || null,
+  ...(!isSignedIn && {
+    guestName: values.guestName.trim(),
+    guestEmail: values.guestEmail.trim(),
+  }),
+});

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../theme';
+import { useOpenDonate } from '../donate/useOpenDonate';
+import { ProjectCard } from '../projects/ProjectCard';
+
+const MAX_CARD_WIDTH = 300;
+const NEXT_CARD_CLEARANCE = 16;
+const COVER_HEIGHT = 128;
+
+const FeaturedProject = ({ project, width }) => {
+  const { t } = useTranslation('donations');
+  const openDonate = useOpenDonate();
+
+  return (
+    <View style={{ width }}>
+      <ProjectCard
+        project={project}
+        coverHeight={COVER_HEIGHT}
+        style={styles.card}
+      />
+      {project.acceptsDonations && (
+        <IconButton
+          variant="primary"
+          icon="heart"
+          label={t('home.donateTo', { title: project.title })}
+          onPress={() => openDonate(project.id)}
+          style={styles.donateButton}
+        />
+      )}
+    </View>
+  );
+};
+
+export const FeaturedProjectsSection = ({ projects }) => {
+  const { t } = useTranslation('donations');
+  const navigation = useNavigation();
+  const contentWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const cardWidth =
+    projects.length === 1
+      ? contentWidth
+      : Math.min(MAX_CARD_WIDTH, contentWidth - NEXT_CARD_CLEARANCE);
+
+  if (projects.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={t('home.featured')}
+        onSeeAll={() => navigation.navigate('Projects')}
+        style={styles.header}
+      />
+      {/* The small window leaves off-screen covers undownloaded. */}
+      <FlatList
+        horizontal
+        data={projects}
+        renderItem={({ item }) => (
+          <FeaturedProject project={item} width={cardWidth} />
+        )}
+        initialNumToRender={2}
+        windowSize={2}
+        snapToInterval={cardWidth + spacing.cardGap}
+        decelerationRate="fast"
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.sm },
+  list: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.gutter,
+    marginVertical: -spacing.xs,
+  },
+  // The vertical padding keeps the cards' shadows from being clipped.
+  listContent: {
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  card: { flexGrow: 1 },
+  donateButton: {
+    position: 'absolute',
+    top: COVER_HEIGHT - 52,
+    right: spacing.sm,
+  },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors, radii, spacing } from '../../theme';
+import { getDonationTargetName } from './getDonationTargetName';
+
+/** `action` is a 44 pt control, shown after the amount. */
+export const WallRow = ({ entry, showTarget = true, action, style }) => {
+  const { t } = useTranslation('donations');
+  const { formatMoney, formatRelativeTime } = useFormatters();
+  const { displayName, amountMinor, currency, publicMessage, paidAt } = entry;
+  const caption = [
+    showTarget && getDonationTargetName(entry, t),
+    formatRelativeTime(paidAt),
+  ].filter(Boolean);
+
+  return (
+    <View testID="wall-row" style={[styles.row, style]}>
+      <Avatar name={displayName} />
+      <View accessible style={styles.content}>
+        <View style={styles.headline}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            {displayName ?? t('common:anonymous')}
+          </AppText>
+          <AppText variant="bodyStrong" color="success">
+            {formatMoney(amountMinor, currency)}
+          </AppText>
+        </View>
+        <AppText variant="small" color="textMuted">
+          {caption.join(' · ')}
+        </AppText>
+        {publicMessage ? (
+          <View style={styles.message}>
+            <AppText>{publicMessage}</AppText>
+          </View>
+        ) : null}
+      </View>
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
+  content: { flex: 1, gap: 2 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  message: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    borderTopLeftRadius: spacing.xs,
+    backgroundColor: colors.background,
+  },
+  // The touch target overlaps the row's padding and gap.
+  action: {
+    marginTop: -spacing.md,
+    marginLeft: -spacing.md,
+    marginRight: -spacing.lg,
+  },
+});
