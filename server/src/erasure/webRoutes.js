@@ -25,7 +25,7 @@ function readForm(request) {
   };
 }
 
-function sendStep(response, step, { email, language }, errorCode) {
+function sendStep(response, step, { email, code, language }, errorCode) {
   const t = getTranslator(language, 'erasure');
   const text = t(step, { returnObjects: true, email });
   const error = errorCode && t(`errors.${errorCode}`);
@@ -33,7 +33,7 @@ function sendStep(response, step, { email, language }, errorCode) {
   sendWebPage(response, {
     language,
     title: text.title,
-    contentHtml: TEMPLATE_BY_STEP[step]({ text, email, language, error }),
+    contentHtml: TEMPLATE_BY_STEP[step]({ text, email, code, language, error }),
   });
 }
 

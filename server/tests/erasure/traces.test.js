@@ -53,6 +53,15 @@ test('the search finds every value and file before the erasure', async () => {
   expect(await listMediaFiles(server.config)).not.toEqual([]);
 });
 
+test('the search covers the job queue', async () => {
+  const value = user.paymentId;
+
+  expect(await findTraces(server.database, [value])).toContainEqual({
+    tableName: 'graphile_worker._private_jobs',
+    value,
+  });
+});
+
 describe.each([
   ['deleting the account', deleteAccount],
   ['a confirmed erasure request', eraseByMailedCode],
