@@ -1456,7 +1456,6 @@ components:
         id:
           $ref: '#/components/schemas/Id'
         title: { type: string }
-        excerpt: { type: string }
         imageUrl:
           $ref: '#/components/schemas/ImageUrl'
         publishedAt:
@@ -1519,8 +1518,9 @@ components:
       allOf:
         - $ref: '#/components/schemas/ProjectSummary'
         - type: object
-          required: [body, updates, recentDonations]
+          required: [body, shareUrl, updates, recentDonations]
           properties:
+            shareUrl: { type: string }
             body: { type: string, description: Sanitised HTML. }
             updates:
               {
