@@ -1,1 +1,45 @@
-export async function seedProjects() {}
+import { addToDate, addToInstant, getToday } from '../../src/lib/dates.js';
+import { storeArtwork } from './artwork.js';
+import { PROJECT_CATALOG } from './projectCatalog.js';
+
+const PLANNED_START_DELAY_DAYS = 120;
+
+function buildPublication({ clock }, ageDays) {
+  const publishedAt = addToInstant(clock.now(), { days: -ageDays });
+  return { published: true, publishedAt, createdAt: publishedAt };
+}
+
+async function seedProject(context, entry) {
+  const { database, config } = context;
+  const { updates, ageDays, fundedPercent, ...fields } = entry;
+  const today = getToday(context);
+  const [coverId, mirroredImageId] = await Promise.all([
+    storeArtwork(config, fields.domain),
+    updates.length > 0 &&
+      storeArtwork(config, fields.domain, { mirrored: true }),
+  ]);
+  const [project] = await database('projects')
+    .insert({
+      ...fields,
+      ...buildPublication(context, ageDays),
+      coverId,
+      startDate: addToDate(today, {
+        days: fields.status === 'planned' ? PLANNED_START_DELAY_DAYS : -ageDays,
+      }),
+    })
+    .returning('id');
+  for (const { title, body, imageCount = 0, ...update } of updates) {
+    await database('project_updates').insert({
+      ...buildPublication(context, update.ageDays),
+      projectId: project.id,
+      date: addToDate(today, { days: -update.ageDays }),
+      title,
+      body,
+      imageIds: [mirroredImageId, coverId].slice(0, imageCount),
+    });
+  }
+}
+
+export async function seedProjects(context) {
+  await Promise.all(PROJECT_CATALOG.map(entry => seedProject(context, entry)));
+}
