@@ -1,0 +1,56 @@
+import { noop } from '@tanstack/react-query';
+
+import {
+  changePassword,
+  confirmErasure,
+  deleteAccount,
+  requestErasure,
+} from '../services/accountService';
+import {
+  confirmPasswordReset,
+  createSession,
+  registerAccount,
+  requestPasswordReset,
+  revokeSession,
+} from '../services/authService';
+import { useApiClient } from './useApiClient';
+import { useSession } from './useSession';
+
+/**
+ * The actions that start, change or end a session. They are plain functions,
+ * since the mutation cache would keep their passwords in memory.
+ */
+export const useAuth = () => {
+  const apiClient = useApiClient();
+  const { user, startSession, endSession } = useSession();
+
+  return {
+    signIn: async credentials =>
+      startSession(await createSession(apiClient, credentials)),
+    createAccount: async account =>
+      startSession(await registerAccount(apiClient, account)),
+    requestPasswordReset: email => requestPasswordReset(apiClient, email),
+    resetPassword: async reset =>
+      startSession(await confirmPasswordReset(apiClient, reset)),
+    changePassword: passwords => changePassword(apiClient, passwords),
+
+    // Signing out must work offline, so it does not wait for the server.
+    signOut: () => {
+      revokeSession(apiClient).catch(noop);
+      return endSession();
+    },
+
+    deleteAccount: async password => {
+      await deleteAccount(apiClient, password);
+      await endSession();
+    },
+
+    requestErasure: email => requestErasure(apiClient, email),
+    confirmErasure: async ({ email, code }) => {
+      await confirmErasure(apiClient, { email, code });
+      if (email.trim().toLowerCase() === user?.email?.toLowerCase()) {
+        await endSession();
+      }
+    },
+  };
+};

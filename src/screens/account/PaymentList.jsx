@@ -1,0 +1,20 @@
+import { Header } from '../../components/Header';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** A screen that lists payments by month. The other props reach PagedList. */
+export const PaymentList = ({ title, ...listProps }) => {
+  const { formatMonth } = useFormatters();
+  return (
+    <Screen header={<Header title={title} />} scroll={false}>
+      <PagedList
+        grouped
+        getSectionTitle={({ createdAt }) =>
+          formatMonth(createdAt, { capitalize: true })
+        }
+        {...listProps}
+      />
+    </Screen>
+  );
+};

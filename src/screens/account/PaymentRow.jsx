@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { StatusBadge } from '../../components/Tag';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+
+/** The plan, the project or the general fund. An unpublished project has no title. */
+export const getPaymentPurpose = (payment, t) => {
+  if (payment.kind === 'membership') {
+    return payment.planName;
+  }
+  return payment.projectId ? payment.projectTitle : t('common:generalFund');
+};
+
+/** Opens the payment's receipt. `details` precede the date. */
+export const PaymentRow = ({
+  payment,
+  paymentId = payment.id,
+  title,
+  details,
+  children,
+}) => {
+  const { t } = useTranslation('accounts');
+  const navigation = useNavigation();
+  const { formatMoney, formatShortDate } = useFormatters();
+  const { kind, status, amountMinor, refundedMinor, currency } = payment;
+  const amount = formatMoney(amountMinor, currency, { exact: true });
+  const subtitle = [details, formatShortDate(payment.createdAt)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <ListRow
+      icon={kind === 'membership' ? 'credit-card' : 'heart'}
+      title={title}
+      subtitle={subtitle}
+      label={[title, subtitle, amount, t(`common:statuses.${status}`)].join(
+        ', ',
+      )}
+      trailing={
+        <View style={styles.summary}>
+          <AppText variant="bodyStrong" align="right">
+            {amount}
+          </AppText>
+          <StatusBadge status={status} style={styles.badge} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Receipt', { paymentId })}
+    >
+      {status === 'succeeded' && refundedMinor > 0 && (
+        <AppText variant="small" color="textMuted">
+          {t('payments.partlyRefunded', {
+            amount: formatMoney(refundedMinor, currency),
+          })}
+        </AppText>
+      )}
+      {children}
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs },
+  badge: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { GradientBlock } from '../../components/GradientBlock';
+import { Logo } from '../../components/Logo';
+import { StatusBadge } from '../../components/Tag';
+import { useFormatters } from '../../hooks/useFormatters';
+import { colors, radii, shadows, spacing } from '../../theme';
+import { CardQrCode } from './CardQrCode';
+import { MemberIdentity } from './MemberIdentity';
+import { useBrightScreen } from './useBrightScreen';
+
+const CardDate = ({ label, date, align }) => (
+  <View accessible style={styles.fill}>
+    <AppText variant="small" color="textMuted" align={align}>
+      {label}
+    </AppText>
+    <AppText variant="bodyStrong" align={align}>
+      {useFormatters().formatDate(date)}
+    </AppText>
+  </View>
+);
+
+export const MemberCard = ({ card, status }) => {
+  const { t } = useTranslation('accounts');
+  useBrightScreen();
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <GradientBlock style={styles.top}>
+        <View style={styles.brandRow}>
+          <View style={styles.logoTile}>
+            <Logo size={26} />
+          </View>
+          <AppText variant="heading" color="textInverse" style={styles.fill}>
+            {t('common:appName')}
+          </AppText>
+          <StatusBadge status={status} style={styles.badge} />
+        </View>
+        <MemberIdentity
+          large
+          fullName={card.fullName}
+          memberNumber={card.memberNumber}
+        />
+      </GradientBlock>
+      <View style={styles.stripe} />
+      <CardQrCode payload={card.qrPayload} />
+      <Divider />
+      <View style={styles.dates}>
+        <CardDate label={t('card.validFrom')} date={card.validFrom} />
+        <CardDate
+          label={t('card.validUntil')}
+          date={card.validUntil}
+          align="right"
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  card: { margin: spacing.sm, borderRadius: radii.sheet, ...shadows.floating },
+  top: { gap: spacing.xl, borderRadius: 0 },
+  brandRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  logoTile: {
+    padding: spacing.xs,
+    borderRadius: 10,
+    backgroundColor: colors.surface,
+  },
+  badge: { alignSelf: 'center', flexShrink: 1 },
+  stripe: { height: 5, backgroundColor: colors.accent },
+  dates: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+});

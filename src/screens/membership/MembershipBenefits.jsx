@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { CoverImage } from '../../components/CoverImage';
+import { Icon } from '../../components/Icon';
+import { spacing } from '../../theme';
+
+const BENEFITS = ['support', 'card', 'reminder'];
+// On a shorter screen the cover would push every plan out of view.
+const MIN_HEIGHT_WITH_COVER = 700;
+
+export const MembershipBenefits = ({ isRenewal }) => {
+  const { t } = useTranslation('accounts');
+  const { height } = useWindowDimensions();
+
+  return (
+    <Card padded={false}>
+      {height >= MIN_HEIGHT_WITH_COVER && (
+        <CoverImage domain="culture" style={styles.cover} />
+      )}
+      <View style={styles.body}>
+        <AppText role="heading" variant="title">
+          {t(isRenewal ? 'membership.renewTitle' : 'membership.joinTitle')}
+        </AppText>
+        {BENEFITS.map(benefit => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon name="check-circle" size={18} color="success" />
+            <AppText style={styles.text}>
+              {t(`membership.benefits.${benefit}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: { height: 150 },
+  body: { gap: spacing.sm, padding: spacing.lg },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { flex: 1 },
+});
