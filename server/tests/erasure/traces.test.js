@@ -33,6 +33,14 @@ async function eraseByMailedCode() {
     .expect(204);
 }
 
+async function runJobsIncludingDelayed() {
+  await server.database.raw(
+    `SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
+     FROM graphile_worker.jobs`,
+  );
+  await server.runJobs();
+}
+
 test('createUserWithAllRecords fills every table that can hold personal data', async () => {
   const rowsByTable = await dumpDatabase(server.database);
 
@@ -85,7 +93,7 @@ describe.each([
     await erasePerson();
     const mailCount = server.sentMail.length;
 
-    await server.runJobs();
+    await runJobsIncludingDelayed();
 
     const failedJobs = await server
       .database('graphile_worker.jobs')
