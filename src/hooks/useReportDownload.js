@@ -1,0 +1,104 @@
+import { noop } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { downloadReportFile } from '../services/reportsService';
+import { reportDownloadsStore } from '../stores/reportDownloadsStore';
+import { useAdapters } from './useAdapters';
+import { usePersistedStoreApi } from './usePersistedStore';
+
+// Each change of the store is a write to storage.
+const PROGRESS_STEP_PERCENT = 5;
+
+const getDirectoryName = reportId => `reports/${reportId}`;
+
+// System viewers show the file's name as their title.
+const buildFileName = ({ id, title }) => {
+  const words = title
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .match(/\w+/g) ?? ['report'];
+  return `${getDirectoryName(id)}/${words.join('-').slice(0, 80)}.pdf`;
+};
+
+const getStatus = ({ report, savedCopy, transfer }) => {
+  if (transfer) {
+    return transfer.hasFailed ? 'failed' : 'downloading';
+  }
+  if (!savedCopy) {
+    return 'remote';
+  }
+  return savedCopy.report.fileId === report.fileId ? 'saved' : 'outdated';
+};
+
+/** The phone's copy of `report`. `status` is remote, downloading, failed, saved or outdated. */
+export const useReportDownload = report => {
+  const adapters = useAdapters();
+  const { files } = adapters;
+  const reportId = report.id;
+  const store = usePersistedStoreApi(reportDownloadsStore);
+  const savedCopy = useStore(store, state => state.savedCopies[reportId]);
+  const transfer = useStore(store, state => state.transfers[reportId]);
+  const { setSavedCopy, setTransfer } = store.getState();
+
+  // A restored backup brings back the store but not the files.
+  const forgetMissingFile = useCallback(async () => {
+    if (savedCopy && !(await files.hasFile(savedCopy.fileName))) {
+      await setSavedCopy(reportId, null);
+    }
+  }, [files, reportId, savedCopy, setSavedCopy]);
+
+  useEffect(() => {
+    forgetMissingFile().catch(noop);
+  }, [forgetMissingFile]);
+
+  /** Resolves with the file's name, or with null after a failure, a cancellation or a duplicate call. */
+  const downloadReport = async () => {
+    if (store.getState().transfers[reportId]?.controller) {
+      return null;
+    }
+    const fileName = savedCopy?.fileName ?? buildFileName(report);
+    const controller = new AbortController();
+    let percent = 0;
+    const onProgress = fraction => {
+      if (fraction * 100 >= percent + PROGRESS_STEP_PERCENT) {
+        percent = Math.floor(fraction * 100);
+        setTransfer(reportId, { controller, percent });
+      }
+    };
+
+    setTransfer(reportId, { controller, percent });
+    try {
+      await downloadReportFile(adapters, {
+        reportId,
+        fileName,
+        onProgress,
+        signal: controller.signal,
+      });
+    } catch {
+      setTransfer(
+        reportId,
+        controller.signal.aborted ? null : { hasFailed: true },
+      );
+      return null;
+    }
+    setSavedCopy(reportId, { fileName, report });
+    setTransfer(reportId, null);
+    return fileName;
+  };
+
+  const removeCopy = async () => {
+    await files.deleteDirectory(getDirectoryName(reportId));
+    setTransfer(reportId, null);
+    await setSavedCopy(reportId, null);
+  };
+
+  return {
+    status: getStatus({ report, savedCopy, transfer }),
+    percent: transfer?.percent,
+    savedFileName: savedCopy?.fileName,
+    downloadReport,
+    cancelDownload: () => transfer.controller.abort(),
+    removeCopy,
+  };
+};

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { PERSISTED } from '../api/queryPersistence';
+import { fetchReportPage } from '../services/reportsService';
+import { reportDownloadsStore } from '../stores/reportDownloadsStore';
+import { useApiClient } from './useApiClient';
+import { useIsOffline } from './useConnectivity';
+import { useCursorQuery } from './useCursorQuery';
+import { usePersistedStore } from './usePersistedStore';
+
+export const reportKeys = { list: ['reports', 'list'] };
+
+const appendSavedReports = (reports, savedCopies) => {
+  const unlistedReports = Object.values(savedCopies)
+    .map(({ report }) => report)
+    .filter(({ id }) => !reports?.some(report => report.id === id));
+  return unlistedReports.length > 0
+    ? [...(reports ?? []), ...unlistedReports]
+    : reports;
+};
+
+/** Offline, the list also holds the downloaded reports that its cache lacks. */
+export const useReportList = () => {
+  const apiClient = useApiClient();
+  const isOffline = useIsOffline();
+  const savedCopies = usePersistedStore(
+    reportDownloadsStore,
+    state => state.savedCopies,
+  );
+  const query = useCursorQuery({
+    queryKey: reportKeys.list,
+    fetchPage: page => fetchReportPage(apiClient, page),
+    meta: PERSISTED,
+  });
+  const data = useMemo(
+    () =>
+      isOffline ? appendSavedReports(query.data, savedCopies) : query.data,
+    [isOffline, query.data, savedCopies],
+  );
+  return { ...query, data };
+};
