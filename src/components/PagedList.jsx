@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
-import { PagedListFooter } from './PagedListFooter';
+import { loadNextPage, PagedListFooter } from './PagedListFooter';
 import { PagedListRow } from './PagedListRow';
 import {
   hasUsableData,
@@ -50,17 +50,6 @@ export const PagedList = ({
     [items, getSectionTitle],
   );
 
-  // After a failure only the retry button fetches, or scrolling would loop on the error.
-  const loadNextPage = () => {
-    if (
-      query.hasNextPage &&
-      !query.isFetchingNextPage &&
-      !query.isFetchNextPageError
-    ) {
-      query.fetchNextPage();
-    }
-  };
-
   return (
     <FlatList
       data={rows}
@@ -84,7 +73,7 @@ export const PagedList = ({
         )
       }
       ListFooterComponent={<PagedListFooter query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       windowSize={9}
       {...scrollProps}

@@ -4,6 +4,17 @@ import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
+/** For onEndReached. After a failure only the retry button fetches, or scrolling would loop on the error. */
+export const loadNextPage = query => {
+  if (
+    query.hasNextPage &&
+    !query.isFetchingNextPage &&
+    !query.isFetchNextPageError
+  ) {
+    query.fetchNextPage();
+  }
+};
+
 /** The next page's spinner, or its failure with a retry. */
 export const PagedListFooter = ({ query }) => {
   const { t } = useTranslation('common');

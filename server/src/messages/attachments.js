@@ -6,7 +6,7 @@ import { selectUserMessages } from './repository.js';
 export function listAttachmentIds(transaction, userId) {
   return selectUserMessages(transaction, userId)
     .whereNotNull('attachment_id')
-    .pluck('attachmentId');
+    .pluck('attachment_id');
 }
 
 export function sendAttachment(config, response, message) {

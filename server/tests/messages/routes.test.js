@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { answerNewMessages } from '../../dev/teamReplies.js';
+import { listAttachmentIds } from '../../src/messages/attachments.js';
 import {
   createAttachmentBytes,
   createStaffReply,
@@ -113,6 +114,17 @@ test('an attachment opens only for its user and for staff', async () => {
   await server.api
     .get(`/media/attachments/${attachmentId}/large.webp`)
     .expect(404);
+});
+
+test('listAttachmentIds returns the images of one conversation', async () => {
+  const { attachmentId } = await createStaffReply(server, user.id, {
+    withImage: true,
+  });
+  const otherUser = await createUser(server);
+  expect(await listAttachmentIds(server.database, user.id)).toEqual([
+    attachmentId,
+  ]);
+  expect(await listAttachmentIds(server.database, otherUser.id)).toEqual([]);
 });
 
 describe('the staff inbox', () => {

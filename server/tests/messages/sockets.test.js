@@ -1,10 +1,15 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createSession } from '../../src/accounts/sessions.js';
 import {
   createStaffReply,
   createUserMessage,
   listStoredMessages,
 } from '../fixtures/messaging.js';
-import { createStaffUser, createUser } from '../fixtures/users.js';
+import {
+  createStaffUser,
+  createUser,
+  TEST_PASSWORD,
+} from '../fixtures/users.js';
 import { createTestServer } from '../support/createTestServer.js';
 import { useTestServer } from '../support/useTestServer.js';
 import {
@@ -132,11 +137,31 @@ describe('message:read', () => {
 });
 
 describe('an ended session', () => {
-  test('disconnects its socket at sign-out', async () => {
+  test.each([
+    ['post', '/auth/logout', undefined],
+    ['delete', '/me', { password: TEST_PASSWORD }],
+  ])('disconnects its socket after %s %s', async (method, url, body) => {
     const { user, socket } = await connectNewUser();
     const disconnection = waitForEvent(socket, 'disconnect');
-    await server.api.post('/auth/logout').set(user.headers).expect(204);
+    await server.api[method](url).set(user.headers).send(body).expect(204);
     expect(await disconnection).toBe('io server disconnect');
+  });
+
+  test('disconnects the other phones after a password change', async () => {
+    const { user, socket } = await connectNewUser();
+    const otherSocket = await connectUser(server, {
+      token: await createSession(server.context, user.id),
+    });
+    const disconnection = waitForEvent(otherSocket, 'disconnect');
+    await server.api
+      .post('/me/password')
+      .set(user.headers)
+      .send({
+        currentPassword: TEST_PASSWORD,
+        newPassword: 'another long password',
+      });
+    expect(await disconnection).toBe('io server disconnect');
+    expect(await sendMessage(socket, 'Hello')).toHaveProperty('message');
   });
 
   test('cannot send on a socket that is still open', async () => {

@@ -13,7 +13,7 @@ import { getInbox, patchPrefs, runDelayedJobs } from './support.js';
 const send = vi.fn();
 const server = useTestServer({
   adapters: { createPushSender: () => ({ send }) },
-  settings: { LOG_LEVEL: 'fatal' },
+  settings: { LOG_LEVEL: 'silent' },
 });
 
 beforeEach(() => {

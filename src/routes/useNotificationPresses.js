@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+
+import { useMarkNotificationsRead } from '../hooks/useNotifications';
+import { useRuntime } from '../hooks/useRuntime';
+import { openNotificationTarget } from '../screens/notifications/notificationKinds';
+
+/** Opens the notification that launched the app, and each one pressed later. */
+export const useNotificationPresses = () => {
+  const { adapters, navigationRef } = useRuntime();
+  const { mutate: markRead } = useMarkNotificationsRead();
+
+  useEffect(() => {
+    const { localNotifications } = adapters;
+    const handlePress = data => {
+      if (data?.notificationId) {
+        markRead(data.notificationId);
+        openNotificationTarget(navigationRef, { kind: data.kind, data });
+      }
+    };
+    localNotifications.getInitialNotificationData().then(handlePress);
+    return localNotifications.onNotificationPress(handlePress);
+  }, [adapters, navigationRef, markRead]);
+};

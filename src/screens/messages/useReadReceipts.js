@@ -1,0 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsSocketConnected, useSocket } from '../../hooks/useSocket';
+import { markRepliesRead } from '../../services/messageService';
+
+/** Marks the team's replies as read while the thread is on screen. */
+export const useReadReceipts = messages => {
+  const socket = useSocket();
+  const isConnected = useIsSocketConnected();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const unreadSequence = messages.find(
+    ({ senderRole, readAt }) => senderRole === 'staff' && !readAt,
+  )?.sequence;
+
+  useEffect(() => {
+    if (unreadSequence && isConnected && isFocused && isAppActive) {
+      markRepliesRead(socket, unreadSequence);
+    }
+  }, [socket, unreadSequence, isConnected, isFocused, isAppActive]);
+};
