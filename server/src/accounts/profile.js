@@ -26,7 +26,8 @@ export async function buildProfile(context, user) {
   };
 }
 
-function parseProfileChanges(user, fields) {
+/** Returns the users columns for the editable fields that `fields` holds, or throws a field error. */
+export function parseProfileChanges(user, fields) {
   const getCountry = () =>
     'country' in fields ? parseCountry(fields.country) : user.country;
   const parserByField = {
