@@ -1286,6 +1286,397 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /staff/members:
+    get:
+      operationId: listMembers
+      summary: List members and other users by name
+      security: [adminSession: []]
+      parameters:
+        - name: q
+          in: query
+          allowReserved: true
+          schema:
+            $ref: '#/components/schemas/MemberSearchText'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/MembershipStatus'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/StaffMember'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createMember
+      summary: Add a member, with a new number and no payment
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/MemberDetails'
+                - type: object
+                  required: [fullName, planId, startDate, endDate]
+                  properties:
+                    fullName:
+                      $ref: '#/components/schemas/FullName'
+                    planId:
+                      $ref: '#/components/schemas/Id'
+                    startDate:
+                      $ref: '#/components/schemas/Date'
+                    endDate:
+                      $ref: '#/components/schemas/Date'
+      responses:
+        '201':
+          description: The new member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberHistory'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/export:
+    get:
+      operationId: exportMembers
+      summary: Download the users who have a member number, as CSV
+      security: [adminSession: []]
+      parameters:
+        - name: q
+          in: query
+          allowReserved: true
+          schema:
+            $ref: '#/components/schemas/MemberSearchText'
+        - name: status
+          in: query
+          schema:
+            $ref: '#/components/schemas/MembershipStatus'
+        - name: language
+          in: query
+          description: French separates cells with semicolons. The default follows `Accept-Language`.
+          schema:
+            $ref: '#/components/schemas/Language'
+      responses:
+        '200':
+          description: UTF-8 with a BOM, in the columns that the import reads.
+          content:
+            text/csv:
+              schema: { type: string }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/import:
+    post:
+      operationId: importMembers
+      summary: Import the valid rows of a CSV member list
+      description: >-
+        A file that cannot be read gets a 422 with its code in `fieldErrors.file`,
+        and `problem` as `{ code, value, line? }`.
+      security: [adminSession: []]
+      parameters:
+        - name: dryRun
+          in: query
+          description: Reports on the file and changes nothing.
+          schema: { type: boolean, default: false }
+        - name: country
+          in: query
+          description: The country of a local phone number in a row that has no country.
+          schema: { type: string, maxLength: 2 }
+        - name: language
+          in: query
+          description: The language of a member whose row has none.
+          schema: { type: string, enum: [en, fr], default: fr }
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  {
+                    type: string,
+                    format: binary,
+                    description: At most 30 MB and 100000 rows.,
+                  }
+                attachLines:
+                  type: string
+                  maxLength: 100000
+                  description: The lines, separated by commas, that may change an existing account.
+      responses:
+        '200':
+          description: What was done, or would be.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberImportReport'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/invitations:
+    get:
+      operationId: countUninvitedMembers
+      summary: Count the unclaimed accounts that have an address and no invitation
+      security: [adminSession: []]
+      responses:
+        '200':
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCount'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: inviteAllMembers
+      summary: Mail an invitation to each of those accounts
+      security: [adminSession: []]
+      responses:
+        '200':
+          description: The number of invitations queued.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberCount'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/{id}:
+    get:
+      operationId: getMember
+      summary: Read a member and their history
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberHistory'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateMember
+      summary: Correct a member's details
+      description: A new `email` ends the member's sessions and removes the password.
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MemberDetails'
+      responses:
+        '200':
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberHistory'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: eraseMember
+      summary: Erase a member and anonymize their payments
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/{id}/invitations:
+    post:
+      operationId: inviteMember
+      summary: Mail an invitation to claim the account
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/members/{id}/card:
+    get:
+      operationId: getPrintableCard
+      summary: Issue a member's card for printing
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The card, with its QR code as an SVG data URL.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: '#/components/schemas/MemberCard'
+                  - type: object
+                    required: [foundationName, qrCodeUrl]
+                    properties:
+                      foundationName: { type: string }
+                      qrCodeUrl: { type: string }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/erasures:
+    post:
+      operationId: eraseDonor
+      summary: Erase the account and the guest payments of an address
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email:
+                  $ref: '#/components/schemas/EmailInput'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/card-checks:
+    post:
+      operationId: checkCard
+      summary: Check a scanned card against the current membership
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [qrPayload]
+              properties:
+                qrPayload: { type: string, maxLength: 8000 }
+      responses:
+        '200':
+          description: The result. `validUntil` is the membership's current end.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [status]
+                properties:
+                  status:
+                    {
+                      type: string,
+                      enum: [valid, expired, refunded, deleted, not_genuine],
+                    }
+                  memberNumber: { type: string }
+                  validUntil:
+                    $ref: '#/components/schemas/NullableDate'
+                  printedValidUntil:
+                    $ref: '#/components/schemas/Date'
+                  fullName: { type: string }
+                  photoUrl:
+                    $ref: '#/components/schemas/ImageUrl'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/plans:
+    get:
+      operationId: listStaffPlans
+      summary: List every membership plan
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: All plans, in one page whatever the limit.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: '#/components/schemas/StaffPlan'
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPlan
+      summary: Add a membership plan
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/PlanFields'
+                - type: object
+                  required: [nameEn, nameFr, priceEurMinor, priceXofMinor]
+      responses:
+        '201':
+          description: The new plan.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPlan'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/plans/{id}:
+    get:
+      operationId: getStaffPlan
+      summary: Read a membership plan
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPlan'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updatePlan
+      summary: Change a plan's names or prices, for payments started later
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanFields'
+      responses:
+        '200':
+          description: The plan.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPlan'
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
   securitySchemes:
     userSession:
@@ -2261,3 +2652,171 @@ components:
         changedFields: { type: array, items: { type: string } }
         createdAt:
           $ref: '#/components/schemas/Timestamp'
+
+    MemberSearchText:
+      type: string
+      maxLength: 200
+      description: Words of a name, an address, a phone number or a member number.
+    MemberCount:
+      type: object
+      required: [count]
+      properties:
+        count: { type: integer }
+    MemberDetails:
+      type: object
+      properties:
+        fullName:
+          $ref: '#/components/schemas/FullName'
+        email: { type: string, maxLength: 320, nullable: true }
+        phone: { type: string, maxLength: 40, nullable: true }
+        country: { type: string, maxLength: 2, nullable: true }
+        city: { type: string, maxLength: 120, nullable: true }
+        language:
+          $ref: '#/components/schemas/Language'
+    StaffMember:
+      type: object
+      required:
+        [id, fullName, email, memberNumber, status, startDate, endDate, claimed]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        fullName: { type: string }
+        email:
+          $ref: '#/components/schemas/NullableString'
+        phone:
+          $ref: '#/components/schemas/NullableString'
+        country:
+          $ref: '#/components/schemas/NullableString'
+        city:
+          $ref: '#/components/schemas/NullableString'
+        language:
+          $ref: '#/components/schemas/Language'
+        photoUrl:
+          $ref: '#/components/schemas/ImageUrl'
+        memberNumber:
+          $ref: '#/components/schemas/NullableString'
+        legacyMemberNumber:
+          $ref: '#/components/schemas/NullableString'
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+        startDate:
+          $ref: '#/components/schemas/NullableDate'
+        endDate:
+          $ref: '#/components/schemas/NullableDate'
+        claimed:
+          { type: boolean, description: Whether the account has a password. }
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+    StaffMemberHistory:
+      allOf:
+        - $ref: '#/components/schemas/StaffMember'
+        - type: object
+          required: [invitedAt, periods, payments]
+          properties:
+            invitedAt:
+              $ref: '#/components/schemas/NullableTimestamp'
+            periods:
+              type: array
+              items:
+                type: object
+                properties:
+                  id:
+                    $ref: '#/components/schemas/Id'
+                  startDate:
+                    $ref: '#/components/schemas/Date'
+                  endDate:
+                    $ref: '#/components/schemas/Date'
+                  paymentId:
+                    $ref: '#/components/schemas/NullableId'
+                  planNameEn:
+                    $ref: '#/components/schemas/NullableString'
+                  planNameFr:
+                    $ref: '#/components/schemas/NullableString'
+            payments:
+              type: array
+              description: The latest 50.
+              items:
+                type: object
+                properties:
+                  id:
+                    $ref: '#/components/schemas/Id'
+                  kind:
+                    $ref: '#/components/schemas/PaymentKind'
+                  status:
+                    $ref: '#/components/schemas/PaymentStatus'
+                  amountMinor: { type: integer }
+                  currency:
+                    $ref: '#/components/schemas/Currency'
+                  receiptNumber:
+                    $ref: '#/components/schemas/NullableString'
+                  paidAt:
+                    $ref: '#/components/schemas/NullableTimestamp'
+                  createdAt:
+                    $ref: '#/components/schemas/Timestamp'
+    MemberImportReport:
+      type: object
+      required: [dryRun, ignoredColumns, counts, rows]
+      properties:
+        dryRun: { type: boolean }
+        ignoredColumns:
+          type: array
+          items: { type: string }
+        counts:
+          type: object
+          description: The number of rows with each action.
+          additionalProperties: { type: integer }
+        rows:
+          type: array
+          description: The first 100 rows to create, the first 100 unchanged, and all others.
+          items:
+            type: object
+            required: [line, action, problems, member]
+            properties:
+              line: { type: integer }
+              action:
+                {
+                  type: string,
+                  enum:
+                    [create, attach, unconfirmed, unchanged, erased, problem],
+                }
+              problems:
+                type: array
+                items:
+                  type: object
+                  required: [code, value]
+                  properties:
+                    code: { type: string }
+                    value: { type: string }
+              member:
+                type: object
+                description: The row as it was read. A row that is left out has only `fullName`.
+                additionalProperties:
+                  $ref: '#/components/schemas/NullableString'
+              account:
+                type: object
+                description: The existing user that the row matches.
+                properties:
+                  id:
+                    $ref: '#/components/schemas/Id'
+                  fullName: { type: string }
+                  endDate:
+                    $ref: '#/components/schemas/NullableDate'
+    PlanFields:
+      type: object
+      properties:
+        nameEn: { type: string, maxLength: 80 }
+        nameFr: { type: string, maxLength: 80 }
+        descriptionEn: { type: string, maxLength: 200, nullable: true }
+        descriptionFr: { type: string, maxLength: 200, nullable: true }
+        priceEurMinor: { type: integer, minimum: 100, maximum: 1000000 }
+        priceXofMinor: { type: integer, minimum: 500, maximum: 5000000 }
+        version: { type: integer, minimum: 1, maximum: 2147483647 }
+    StaffPlan:
+      allOf:
+        - $ref: '#/components/schemas/PlanFields'
+        - type: object
+          required: [id, durationMonths]
+          properties:
+            id:
+              $ref: '#/components/schemas/Id'
+            durationMonths: { type: integer }
