@@ -6,6 +6,7 @@ import { PROJECT_CATALOG } from './projectCatalog.js';
 
 const DAY_MINUTES = 24 * 60;
 const COMPLETED_PROJECT_IDLE_DAYS = 60;
+const PROJECT_INDEX_STRIDE = 19;
 
 // The three lists have coprime lengths, so that their combinations vary.
 const DONOR_NAMES = [
@@ -79,7 +80,8 @@ function buildGuestDonation(index, projectId) {
 }
 
 /** Returns donations that add up to the project's `fundedPercent`, spread over its lifetime. */
-function buildProjectDonations(project, firstIndex) {
+function buildProjectDonations(project, projectIndex) {
+  const firstIndex = projectIndex * PROJECT_INDEX_STRIDE;
   const { fundedPercent, ageDays } = PROJECT_CATALOG.find(
     entry => entry.title === project.title,
   );
@@ -102,13 +104,14 @@ function buildProjectDonations(project, firstIndex) {
     ageDays:
       idleDays +
       (ageDays - idleDays) * (index / donations.length) ** 2 +
-      (firstIndex + 1) / 24,
+      (projectIndex + 0.2) / 4,
   }));
 }
 
-function buildUserDonations(user, projects) {
+function buildUserDonations(user, userIndex, projects) {
   return USER_DONATIONS.map((fields, index) => ({
     ...fields,
+    ageDays: fields.ageDays + userIndex * 2,
     userId: user.id,
     payerName: user.fullName,
     donation: { projectId: projects[index].id, anonymous: index > 0 },
@@ -149,14 +152,14 @@ export async function seedDonations(context) {
     .whereNotNull('memberNumber')
     .whereNotNull('passwordHash');
   const generalFundDonations = Array.from({ length: 8 }, (_, index) => ({
-    ...buildGuestDonation(index + 1, null),
+    ...buildGuestDonation(index + 9, null),
     ageDays: 0.02 + index * 6,
   }));
   const entries = [
-    ...projects.flatMap((project, index) =>
-      buildProjectDonations(project, index * 2),
+    ...projects.flatMap(buildProjectDonations),
+    ...users.flatMap((user, index) =>
+      buildUserDonations(user, index, projects),
     ),
-    ...users.flatMap(user => buildUserDonations(user, projects)),
     ...generalFundDonations,
   ].sort((first, second) => second.ageDays - first.ageDays);
   await database.transaction(async transaction => {

@@ -46,38 +46,43 @@ export async function reconcilePayment(context, payment, source) {
   );
   const paymentId = payment.id;
   const { status, paidAt, refundedMinor } = report;
-  await context.database.transaction(transaction =>
-    matchesPayment(report, payment)
-      ? settlePayment(transaction, context, {
-          paymentId,
-          source,
-          status,
-          paidAt,
-          refundedMinor,
-        })
-      : flagMismatch(transaction, context, { paymentId, source }),
-  );
+  await context.database.transaction(async transaction => {
+    if (!matchesPayment(report, payment)) {
+      return flagMismatch(transaction, context, { paymentId, source });
+    }
+    await settlePayment(transaction, context, {
+      paymentId,
+      source,
+      status,
+      paidAt,
+      refundedMinor,
+    });
+    // A webhook can arrive before the checkout's providerRef was stored.
+    await transaction('payments')
+      .where({ id: paymentId, providerRef: null })
+      .update({ providerRef: payment.providerRef });
+  });
 }
 
 /** Handles a verified webhook, which is only a trigger: the status comes from the provider. */
 export async function reconcileNotifiedPayment(context, notice) {
   const { database, logger } = context;
   const { paymentId, providerRef } = notice;
-  // The webhook can arrive before the checkout's providerRef was stored.
-  const [payment] = z.guid().safeParse(paymentId).success
-    ? await database('payments')
-        .where({ id: paymentId })
-        .whereIn('method', PROVIDER_METHODS)
-        .update({
-          providerRef: database.raw('coalesce(provider_ref, ?)', [providerRef]),
-        })
-        .returning('*')
-    : [];
+  const payment =
+    z.guid().safeParse(paymentId).success &&
+    (await database('payments')
+      .where({ id: paymentId })
+      .whereIn('method', PROVIDER_METHODS)
+      .first());
   if (!payment) {
     logger.error({ paymentId, providerRef }, 'Webhook matches no payment');
     return;
   }
-  await reconcilePayment(context, payment, 'webhook');
+  await reconcilePayment(
+    context,
+    { ...payment, providerRef: payment.providerRef ?? providerRef },
+    'webhook',
+  );
 }
 
 /** A payment that fails is logged and left for the next run. */
