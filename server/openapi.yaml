@@ -1058,7 +1058,7 @@ paths:
     post:
       operationId: flagDonation
       summary: Flag a wall entry for staff
-      description: Takes no body. A repeat from the same client changes nothing.
+      description: Takes no body, and stores nothing about the reader.
       security: []
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1283,6 +1283,727 @@ paths:
                       $ref: '#/components/schemas/AuditEvent'
                   nextCursor:
                     $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+
+  /staff/projects:
+    get:
+      operationId: listStaffProjects
+      summary: List projects, drafts included, newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: published, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffProject' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffProject
+      summary: Create a project
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffProjectFields'
+                - {
+                    type: object,
+                    required:
+                      [
+                        title,
+                        summary,
+                        body,
+                        domain,
+                        goalMinor,
+                        currency,
+                        locationText,
+                      ],
+                  }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProject'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/projects/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStaffProject
+      summary: Read a project
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProject'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffProject
+      summary: Change a project
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffProjectFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProject'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteStaffProject
+      summary: Delete a project
+      description: >-
+        A project with donations or expenses is a 409 `project_in_use`.
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/project-updates:
+    get:
+      operationId: listStaffProjectUpdates
+      summary: List project updates, drafts included, newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: published, in: query, schema: { type: boolean } }
+        - {
+            name: projectId,
+            in: query,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items:
+                        { $ref: '#/components/schemas/StaffProjectUpdate' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffProjectUpdate
+      summary: Create a project update
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffProjectUpdateFields'
+                - { type: object, required: [projectId, title, body] }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProjectUpdate'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/project-updates/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStaffProjectUpdate
+      summary: Read a project update
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProjectUpdate'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffProjectUpdate
+      summary: Change a project update
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffProjectUpdateFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffProjectUpdate'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteStaffProjectUpdate
+      summary: Delete a project update
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/news:
+    get:
+      operationId: listStaffNews
+      summary: List news items, drafts included, newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: published, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffNewsItem' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffNewsItem
+      summary: Create a news item
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffNewsItemFields'
+                - { type: object, required: [title, body] }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffNewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/news/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStaffNewsItem
+      summary: Read a news item
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffNewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffNewsItem
+      summary: Change a news item
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffNewsItemFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffNewsItem'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteStaffNewsItem
+      summary: Delete a news item
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/reports:
+    get:
+      operationId: listStaffReports
+      summary: List reports, drafts included, newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: published, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffReport' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffReport
+      summary: Create a report
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffReportFields'
+                - { type: object, required: [title, periodLabel, fileUrl] }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffReport'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/reports/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStaffReport
+      summary: Read a report
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffReport'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffReport
+      summary: Change a report
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffReportFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffReport'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteStaffReport
+      summary: Delete a report
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/pages:
+    get:
+      operationId: listStaffPages
+      summary: List pages, drafts included, newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - { name: published, in: query, schema: { type: boolean } }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffPage' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createStaffPage
+      summary: Create a page
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffPageFields'
+                - { type: object, required: [title, body] }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/pages/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStaffPage
+      summary: Read a page
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPage'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateStaffPage
+      summary: Change a page
+      security: [staffSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/StaffPageFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPage'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteStaffPage
+      summary: Delete a page
+      security: [staffSession: []]
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/images:
+    post:
+      operationId: uploadImage
+      summary: Upload an image for content
+      security: [staffSession: []]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  {
+                    type: string,
+                    format: binary,
+                    description: 'JPEG or PNG, at most 20 MB.',
+                  }
+      responses:
+        '201':
+          description: The stored image.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [imageUrl]
+                properties:
+                  imageUrl:
+                    $ref: '#/components/schemas/ImageUrl'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/report-files:
+    post:
+      operationId: uploadReportFile
+      summary: Upload the PDF of a report
+      security: [staffSession: []]
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file:
+                  {
+                    type: string,
+                    format: binary,
+                    description: 'A PDF of at most 50 MB.',
+                  }
+      responses:
+        '201':
+          description: The stored file.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [fileUrl, sizeBytes]
+                properties:
+                  fileUrl: { type: string }
+                  sizeBytes: { type: integer }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/report-files/{id}:
+    get:
+      operationId: getReportFileForStaff
+      summary: Download an uploaded PDF, published or not
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The PDF.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/donations:
+    get:
+      operationId: listStaffWallEntries
+      summary: List wall entries, most flagged first, then newest first
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - {
+            name: view,
+            in: query,
+            schema: { type: string, enum: [flagged, hidden] },
+          }
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffWallEntry' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/donations/{id}:
+    patch:
+      operationId: reviewWallEntry
+      summary: Hide, restore or keep a wall entry
+      description: >-
+        Clears the entry's flags and changes no total.
+      security: [staffSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [hiddenFromWall]
+              properties:
+                hiddenFromWall: { type: boolean }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffWallEntry'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/settings/foundation:
+    get:
+      operationId: getFoundationSettings
+      summary: Read the foundation's details
+      security: [adminSession: []]
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoundationSettings'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateFoundationSettings
+      summary: Change the foundation's details
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FoundationSettings'
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoundationSettings'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/dashboard:
+    get:
+      operationId: getDashboard
+      summary: Read what needs attention, and the main figures
+      security: [staffSession: []]
+      responses:
+        '200':
+          description: The dashboard.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
         default:
           $ref: '#/components/responses/Error'
 
@@ -2652,6 +3373,212 @@ components:
         changedFields: { type: array, items: { type: string } }
         createdAt:
           $ref: '#/components/schemas/Timestamp'
+
+    StaffProjectFields:
+      allOf:
+        - $ref: '#/components/schemas/PublicationFields'
+        - type: object
+          properties:
+            summary: { type: string, maxLength: 500 }
+            body:
+              {
+                type: string,
+                maxLength: 500000,
+                description: HTML. The server sanitises it.,
+              }
+            domain:
+              $ref: '#/components/schemas/Domain'
+            status:
+              $ref: '#/components/schemas/ProjectStatus'
+            goalMinor: { type: integer, minimum: 1, maximum: 100000000000000 }
+            currency:
+              $ref: '#/components/schemas/Currency'
+            locationText: { type: string, maxLength: 200 }
+            coverUrl:
+              $ref: '#/components/schemas/UploadedImageUrl'
+            startDate:
+              $ref: '#/components/schemas/Date'
+            featured: { type: boolean }
+    StaffProject:
+      allOf:
+        - $ref: '#/components/schemas/PublicationRecord'
+        - $ref: '#/components/schemas/StaffProjectFields'
+        - type: object
+          properties:
+            raisedMinor: { type: integer }
+            percentRaised: { type: integer }
+    StaffProjectUpdateFields:
+      allOf:
+        - $ref: '#/components/schemas/PublicationFields'
+        - type: object
+          properties:
+            projectId:
+              $ref: '#/components/schemas/Id'
+            date:
+              $ref: '#/components/schemas/Date'
+            body: { type: string, maxLength: 10000, description: Plain text. }
+            imageUrls:
+              {
+                type: array,
+                maxItems: 10,
+                items: { type: string, maxLength: 1000 },
+              }
+    StaffProjectUpdate:
+      allOf:
+        - $ref: '#/components/schemas/PublicationRecord'
+        - $ref: '#/components/schemas/StaffProjectUpdateFields'
+        - type: object
+          properties:
+            projectTitle: { type: string }
+    StaffNewsItemFields:
+      allOf:
+        - $ref: '#/components/schemas/PublicationFields'
+        - type: object
+          properties:
+            body:
+              {
+                type: string,
+                maxLength: 500000,
+                description: HTML. The server sanitises it.,
+              }
+            imageUrl:
+              $ref: '#/components/schemas/UploadedImageUrl'
+    StaffNewsItem:
+      allOf:
+        - $ref: '#/components/schemas/PublicationRecord'
+        - $ref: '#/components/schemas/StaffNewsItemFields'
+    StaffReportFields:
+      allOf:
+        - $ref: '#/components/schemas/PublicationFields'
+        - type: object
+          properties:
+            periodLabel: { type: string, maxLength: 100 }
+            fileUrl:
+              {
+                type: string,
+                maxLength: 1000,
+                description: From POST /staff/report-files.,
+              }
+    StaffReport:
+      allOf:
+        - $ref: '#/components/schemas/PublicationRecord'
+        - $ref: '#/components/schemas/StaffReportFields'
+        - type: object
+          properties:
+            sizeBytes: { type: integer }
+    StaffPageFields:
+      allOf:
+        - $ref: '#/components/schemas/PublicationFields'
+        - type: object
+          properties:
+            slug:
+              {
+                type: string,
+                maxLength: 100,
+                nullable: true,
+                description: Defaults to the title.,
+              }
+            language:
+              $ref: '#/components/schemas/Language'
+            body:
+              {
+                type: string,
+                maxLength: 500000,
+                description: HTML. The server sanitises it.,
+              }
+            sortOrder: { type: integer, minimum: 0, maximum: 1000 }
+    StaffPage:
+      allOf:
+        - $ref: '#/components/schemas/PublicationRecord'
+        - $ref: '#/components/schemas/StaffPageFields'
+    Version:
+      description: The version that the caller read. An outdated one is a 409 `version_conflict`.
+      type: integer
+      minimum: 1
+    UploadedImageUrl:
+      description: An `imageUrl` from POST /staff/images.
+      type: string
+      maxLength: 1000
+      nullable: true
+    PublicationFields:
+      type: object
+      properties:
+        title: { type: string, maxLength: 200 }
+        published:
+          {
+            type: boolean,
+            description: Only the first publication notifies users.,
+          }
+        publishedAt:
+          description: The first publication. A request that makes it can backdate it.
+          type: string
+          format: date-time
+          nullable: true
+    PublicationRecord:
+      type: object
+      required:
+        [id, title, published, publishedAt, version, createdAt, updatedAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
+        createdAt:
+          $ref: '#/components/schemas/Timestamp'
+        updatedAt:
+          $ref: '#/components/schemas/Timestamp'
+    StaffWallEntry:
+      allOf:
+        - $ref: '#/components/schemas/WallEntry'
+        - type: object
+          required: [hiddenFromWall, flagCount]
+          properties:
+            hiddenFromWall: { type: boolean }
+            flagCount:
+              { type: integer, description: Flags since the last review. }
+    FoundationSettings:
+      type: object
+      required: [version]
+      properties:
+        id: { type: string, enum: [foundation] }
+        version:
+          $ref: '#/components/schemas/Version'
+        legalName: { type: string, maxLength: 200, nullable: true }
+        address: { type: string, maxLength: 300, nullable: true }
+        registrationNumber: { type: string, maxLength: 100, nullable: true }
+        contactEmail: { type: string, maxLength: 320, nullable: true }
+        contactPhone: { type: string, maxLength: 50, nullable: true }
+        appStoreUrl: { type: string, maxLength: 500, nullable: true }
+        playStoreUrl: { type: string, maxLength: 500, nullable: true }
+    Dashboard:
+      type: object
+      required: [unansweredCount, flaggedCount, memberCounts, missingSetupSteps]
+      properties:
+        unansweredCount: { type: integer }
+        flaggedCount: { type: integer }
+        memberCounts:
+          description: Users by membership status.
+          type: object
+          additionalProperties: { type: integer }
+        missingSetupSteps:
+          type: array
+          items:
+            {
+              type: string,
+              enum: [foundationDetails, privacyPage, firstProject],
+            }
+        donationsByMonth:
+          description: The last 12 months, oldest first, net of refunds. Admins only.
+          type: array
+          items:
+            type: object
+            required: [startDate, eurMinor, xofMinor, donationCount]
+            properties:
+              startDate:
+                $ref: '#/components/schemas/Date'
+              eurMinor: { type: integer }
+              xofMinor: { type: integer }
+              donationCount: { type: integer }
 
     MemberSearchText:
       type: string
