@@ -1,1 +1,76 @@
-export function registerStaffDonationRoutes() {}
+import { requireRecord } from '../lib/errors.js';
+import { fetchPage } from '../lib/pagination.js';
+import { recordAuditEvent } from '../staff/auditLog.js';
+
+const CONDITION_BY_VIEW = {
+  all: 'true',
+  flagged: 'flag_count > 0',
+  hidden: 'hidden_from_wall',
+};
+
+const selectEntriesForReview = database =>
+  database('donations')
+    .join('payments', 'payments.id', 'donations.paymentId')
+    .leftJoin('projects', 'projects.id', 'donations.projectId')
+    .whereNotNull('wallListedAt')
+    .select(
+      'donations.id',
+      'displayName',
+      'amountMinor',
+      'payments.currency',
+      'projectId',
+      'title as projectTitle',
+      'publicMessage',
+      'wallListedAt as paidAt',
+      'hiddenFromWall',
+      'flagCount',
+    );
+
+function getReviewAction(entry, hiddenFromWall) {
+  if (hiddenFromWall) {
+    return 'hide';
+  }
+  return entry.hiddenFromWall ? 'restore' : 'dismissFlags';
+}
+
+async function reviewWallEntry(transaction, staffUser, { id, hiddenFromWall }) {
+  const entry = requireRecord(
+    await selectEntriesForReview(transaction).where('donations.id', id).first(),
+    'Wall entry',
+  );
+  const changes = { hiddenFromWall, flagCount: 0 };
+  await transaction('donations').where({ id }).update(changes);
+  await recordAuditEvent(transaction, staffUser, {
+    action: getReviewAction(entry, hiddenFromWall),
+    resourceType: 'wallEntry',
+    resourceId: id,
+  });
+  return { ...entry, ...changes };
+}
+
+export function registerStaffDonationRoutes(router, { database }) {
+  router.get('/staff/donations', async (request, response) => {
+    const { view = 'all', cursor, limit } = request.query;
+    const query = selectEntriesForReview(database).whereRaw(
+      CONDITION_BY_VIEW[view],
+    );
+    const orderBy = {
+      flagCount: 'donations.flag_count',
+      paidAt: 'donations.wall_listed_at',
+      id: 'donations.id',
+    };
+    response.json(await fetchPage(query, { cursor, limit, orderBy }));
+  });
+
+  router.patch(
+    '/staff/donations/:id',
+    async ({ staffUser, params, body }, response) => {
+      const review = { id: params.id, hiddenFromWall: body.hiddenFromWall };
+      response.json(
+        await database.transaction(transaction =>
+          reviewWallEntry(transaction, staffUser, review),
+        ),
+      );
+    },
+  );
+}

@@ -1,1 +1,26 @@
-export function registerStaffNewsRoutes() {}
+import { parseFields } from '../content/parseFields.js';
+import { registerContentRoutes } from '../content/routes.js';
+import { parseRichText } from '../content/sanitizeRichText.js';
+import { parseOptionalImageUrl } from '../content/uploadedFiles.js';
+import { getImageUrl } from '../lib/images.js';
+import { resolveImageUrls } from '../lib/richText.js';
+import { enqueueNewsNotifications } from '../notifications/broadcasts.js';
+
+const NEWS_ITEM = {
+  path: '/staff/news',
+  tableName: 'news_items',
+  resourceType: 'newsItem',
+  enqueueNotifications: enqueueNewsNotifications,
+  parseColumns: async ({ config }, body) => ({
+    ...parseFields(body, { body: parseRichText }),
+    imageId: await parseOptionalImageUrl(config, body.imageUrl, 'imageUrl'),
+  }),
+  formatFields: (config, row) => ({
+    body: resolveImageUrls(config, row.body),
+    imageUrl: getImageUrl(config, 'images', row.imageId),
+  }),
+};
+
+export function registerStaffNewsRoutes(router, context) {
+  registerContentRoutes(router, context, NEWS_ITEM);
+}

@@ -1,3 +1,4 @@
+import { registerImageUploadRoute } from '../content/routes.js';
 import { listAuditEvents } from './auditLog.js';
 import {
   endStaffSession,
@@ -69,6 +70,7 @@ function registerAuthRoutes(router, context) {
 export function registerStaffRoutes(router, context) {
   const { database } = context;
   registerAuthRoutes(router, context);
+  registerImageUploadRoute(router, context);
 
   router.get('/staff/users', async (request, response) => {
     response.json(await listStaffUsers(database, request.query));
