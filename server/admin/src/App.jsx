@@ -5,6 +5,7 @@ import { dataProvider } from './api/dataProvider.js';
 import { listAreaEntries } from './areas.js';
 import { createAuthProvider } from './auth/createAuthProvider.js';
 import { SignInPage } from './auth/SignInPage.jsx';
+import { DashboardPage } from './dashboard/DashboardPage.jsx';
 import { i18nProvider } from './i18n/i18nProvider.js';
 import { Layout } from './layout/Layout.jsx';
 import {
@@ -38,6 +39,7 @@ export const App = () => (
     authProvider={authProvider}
     catchAll={NotFoundPage}
     darkTheme={null}
+    dashboard={DashboardPage}
     dataProvider={dataProvider}
     disableTelemetry
     i18nProvider={i18nProvider}

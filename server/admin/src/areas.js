@@ -1,5 +1,10 @@
+import { administrationArea } from './administration/index.jsx';
+import { contentArea } from './content/index.jsx';
+import { dashboardArea } from './dashboard/index.jsx';
+import { inboxArea } from './inbox/index.jsx';
 import { membersArea } from './members/index.jsx';
 import { treasuryArea } from './treasury/index.jsx';
+import { wallArea } from './wall/index.jsx';
 
 /**
  * An area is one part of the back office. `adminOnly` hides an entry from
@@ -13,6 +18,14 @@ import { treasuryArea } from './treasury/index.jsx';
  * @property {object[]} [dashboardCards] `{ Component, adminOnly }`, shown among the attention cards.
  * @property {{ en: object, fr: object }} messages
  */
-const AREAS = [membersArea, treasuryArea];
+const AREAS = [
+  dashboardArea,
+  inboxArea,
+  wallArea,
+  contentArea,
+  membersArea,
+  treasuryArea,
+  administrationArea,
+];
 
 export const listAreaEntries = key => AREAS.flatMap(area => area[key] ?? []);

@@ -1,15 +1,34 @@
 import { Card, Stack } from '@mui/material';
+import { useIsMutating } from '@tanstack/react-query';
+import { useState } from 'react';
 import {
   CreateBase,
   EditBase,
   Form,
   SaveButton,
   useEditContext,
+  useNotify,
   useResourceContext,
 } from 'react-admin';
 import { Check } from 'react-feather';
+import { UPLOAD_MUTATION_KEY } from '../hooks/useUpload.js';
+import { ConflictDialog } from './ConflictDialog.jsx';
 import { Page } from './Page.jsx';
 import { ErrorState, LoadingState } from './StateView.jsx';
+
+// A save during an upload would leave that file out.
+const PageSaveButton = ({ label }) => {
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  return (
+    <SaveButton
+      alwaysEnable={!isUploading}
+      disabled={isUploading}
+      label={label}
+      icon={<Check size={18} />}
+      sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140 }}
+    />
+  );
+};
 
 /** A form with a pinned save button, beside which `actions` appear. */
 export const PageForm = ({ actions, saveLabel, children, ...formProps }) => (
@@ -30,12 +49,7 @@ export const PageForm = ({ actions, saveLabel, children, ...formProps }) => (
         }}
       >
         {actions}
-        <SaveButton
-          alwaysEnable
-          label={saveLabel}
-          icon={<Check size={18} />}
-          sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140 }}
-        />
+        <PageSaveButton label={saveLabel} />
       </Card>
     </Stack>
   </Form>
@@ -71,18 +85,35 @@ const EditForm = props => {
   return <PageForm {...props} />;
 };
 
+/** `id` and `resource` default to the route's. A `backTo` of false hides the back button. */
 export const EditPage = ({
   title,
   subtitle,
   backTo,
   redirect,
   transform,
+  id,
+  resource,
   ...formProps
 }) => {
-  const listPath = `/${useResourceContext()}`;
+  const listPath = `/${useResourceContext({ resource })}`;
+  const notify = useNotify();
+  const [conflictingUpdate, setConflictingUpdate] = useState(null);
+
+  function handleSaveError(error, update) {
+    if (error.code === 'version_conflict') {
+      setConflictingUpdate(update);
+    } else {
+      notify(error.message, { type: 'error' });
+    }
+  }
+
   return (
     <EditBase
+      id={id}
+      resource={resource}
       mutationMode="pessimistic"
+      mutationOptions={{ onError: handleSaveError }}
       redirect={redirect ?? backTo ?? 'list'}
       transform={transform}
       queryOptions={{ onError: undefined }}
@@ -90,6 +121,12 @@ export const EditPage = ({
       <Page title={title} subtitle={subtitle} backTo={backTo ?? listPath}>
         <EditForm {...formProps} />
       </Page>
+      {conflictingUpdate && (
+        <ConflictDialog
+          update={conflictingUpdate}
+          onClose={() => setConflictingUpdate(null)}
+        />
+      )}
     </EditBase>
   );
 };

@@ -14,6 +14,7 @@ import { Menu as MenuIcon } from 'react-feather';
 import { useLocation } from 'react-router-dom';
 import { Brand } from '../components/Brand.jsx';
 import { LoadingState } from '../components/StateView.jsx';
+import { useLiveConversations } from '../inbox/useLiveConversations.js';
 import { Sidebar } from './Sidebar.jsx';
 import { UnexpectedErrorPage } from './StatusPages.jsx';
 
@@ -22,6 +23,7 @@ const SIDEBAR_WIDTH = 256;
 export const Layout = ({ children }) => {
   const translate = useTranslate();
   const location = useLocation();
+  useLiveConversations();
   const isWide = useMediaQuery(theme => theme.breakpoints.up('md'), {
     noSsr: true,
   });

@@ -1,0 +1,20 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { io } from 'socket.io-client';
+
+/** Refreshes the inbox and its badge when a conversation changes, and after a reconnection. */
+export function useLiveConversations() {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const refresh = () =>
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey: [path] }) =>
+          /^(conversations|dashboard)/.test(path),
+      });
+    const socket = io('/staff', { transports: ['websocket'] });
+    socket.on('connect', refresh).on('conversation:updated', refresh);
+    return () => {
+      socket.disconnect();
+    };
+  }, [queryClient]);
+}
