@@ -1,1 +1,5 @@
-export const memberJobs = {};
+import { sendMemberInvitation } from './invitations.js';
+
+export const memberJobs = {
+  sendMemberInvitation: { run: sendMemberInvitation },
+};

@@ -1,0 +1,78 @@
+import {
+  readEmail,
+  readName,
+  readNumbers,
+  readPeriod,
+  readPhone,
+  readText,
+} from './cellReaders.js';
+import { FIELDS } from './columns.js';
+import { findCountry, findLanguage } from './lookups.js';
+import { buildProblem } from './problems.js';
+
+const PLACEHOLDER_PATTERN = /^([-–—?/]+|#?n\/a|null|none|n[ée]ant|aucune?)$/i;
+// The apostrophe with which an export keeps a cell from running as a formula.
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
+
+function cleanCell(cell = '') {
+  const text = cell
+    .normalize('NFC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(FORMULA_ESCAPE_PATTERN, '');
+  return text && !PLACEHOLDER_PATTERN.test(text) ? text : null;
+}
+
+function readCells(record, indexByField) {
+  const readCell = field => cleanCell(record.cells[indexByField[field]]);
+  return Object.fromEntries(FIELDS.map(field => [field, readCell(field)]));
+}
+
+/** Reads one record of `readTable` as `{ line, member, problems }`. */
+export function parseRow(
+  record,
+  { columns, findPlan, defaultCountry, defaultLanguage },
+) {
+  const { line } = record;
+  const problems = [];
+  function addProblem(code, value) {
+    problems.push(buildProblem(code, value));
+    return null;
+  }
+  const lookUp = (text, find, problemCode) =>
+    text && (find(text) ?? addProblem(problemCode, text));
+
+  const cells = readCells(record, columns.indexByField);
+  const extraCell = record.cells.slice(columns.columnCount).find(cleanCell);
+  if (extraCell) {
+    // Its cells are shifted, so their problems would only hide the cause.
+    return {
+      line,
+      member: { fullName: null },
+      problems: [buildProblem('extra_cells', extraCell)],
+    };
+  }
+  const country = lookUp(cells.country, findCountry, 'unknown_country');
+  const plan = lookUp(cells.plan, findPlan, 'unknown_plan');
+  const member = {
+    fullName: readName(cells, addProblem),
+    email: cells.email && readEmail(cells.email, addProblem),
+    phone:
+      cells.phone &&
+      readPhone(cells.phone, country ?? defaultCountry, addProblem),
+    country,
+    city: readText(cells.city, addProblem),
+    language:
+      lookUp(cells.language, findLanguage, 'unknown_language') ??
+      defaultLanguage,
+    planId: plan?.id ?? null,
+    ...readNumbers(cells, addProblem),
+    ...readPeriod(cells, { line, plan }, addProblem),
+  };
+  // A member whose only payment was refunded keeps a number and has no dates.
+  if (!cells.startDate && !cells.endDate && !member.memberNumber) {
+    addProblem('missing_dates');
+  }
+  return { line, member, problems };
+}
