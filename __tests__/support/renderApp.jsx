@@ -56,11 +56,12 @@ export const renderApp = async ({
       );
     },
 
-    /** Ends the process and starts the app again over the same storage and keychain. */
-    relaunch: async ({ initialUrl: launchUrl } = {}) => {
+    /** Ends the process, runs `whileClosed`, and starts the app over the same storage and keychain. */
+    relaunch: async ({ initialUrl: launchUrl, whileClosed } = {}) => {
       expectAccessibleControls();
       await waitForPendingWrites();
       await screen.unmountAsync();
+      await whileClosed?.();
       await launchApp(launchUrl);
     },
   };

@@ -10,6 +10,7 @@ import { useStoredPayments } from './useStoredPayments';
 const PAYMENT_KEY = 'paymentDetail';
 
 export const paymentKeys = {
+  guestDetails: [PAYMENT_KEY],
   buildDetail: (paymentId, isSignedIn) =>
     isSignedIn
       ? buildAccountKey(PAYMENT_KEY, paymentId)

@@ -7,13 +7,16 @@ import { useRuntime } from './useRuntime';
 import { useStoredPayments } from './useStoredPayments';
 
 const MINUTE_MS = 60 * 1000;
-/** A younger payment is resumed at launch, whatever its status. */
+/** A younger payment reopens its status screen at launch. */
 const RESUME_TIMEOUT_MS = 30 * MINUTE_MS;
 /** An older payment is no longer checked; its receipt still arrives by mail. */
 const CHECK_TIMEOUT_MS = 30 * 24 * 60 * MINUTE_MS;
 
 const isYoungerThan = ({ startedAtMs }, ageMs) =>
   Date.now() - startedAtMs < ageMs;
+
+const hasReachedCheckout = ({ status, checkoutUrl }) =>
+  status !== 'pending' || Boolean(checkoutUrl);
 
 /**
  * Checks the stored pending payments at launch, in the foreground and on
@@ -42,7 +45,7 @@ export const usePendingPaymentRecovery = () => {
       }
       if (payment.status === 'succeeded') {
         navigationRef.navigate('Receipt', { paymentId, isNew: true });
-      } else if (shouldResume) {
+      } else if (shouldResume && hasReachedCheckout(payment)) {
         navigationRef.navigate('PaymentStatus', { paymentId });
       }
     };

@@ -4,6 +4,8 @@ import { useLanguage } from './useLanguage';
 import { useSession } from './useSession';
 import { useStoredPayments } from './useStoredPayments';
 
+export const GUEST_RECEIPTS_DIRECTORY = 'receipts';
+
 /**
  * Returns `downloadReceipt(payment)`, which resolves with the PDF's file name.
  * A refund changes the PDF, so an earlier copy is used only when the download fails.
@@ -16,7 +18,7 @@ export const useReceiptFile = () => {
 
   return async ({ id, receiptNumber }) => {
     // Sign-out erases the account directory.
-    const directoryName = token ? 'account/receipts' : 'receipts';
+    const directoryName = token ? 'account/receipts' : GUEST_RECEIPTS_DIRECTORY;
     const fileName = `${directoryName}/${receiptNumber}.pdf`;
     try {
       await files.downloadFile({

@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import { buildAccountKey } from '../api/queryKeys';
 import { useAdapters } from './useAdapters';
 import { usePaymentGateway } from './usePaymentGateway';
 import { useSession } from './useSession';
@@ -15,6 +16,7 @@ import { useStoredPayments } from './useStoredPayments';
  */
 export const useStartPayment = createIntent => {
   const { generateId } = useAdapters();
+  const queryClient = useQueryClient();
   const paymentGateway = usePaymentGateway();
   const { addPayment, findPayment } = useStoredPayments();
   const { user } = useSession();
@@ -49,6 +51,10 @@ export const useStartPayment = createIntent => {
         startedAtMs: Date.now(),
       });
       return { paymentId, ...(await paymentGateway.confirm(paymentId)) };
+    },
+    onSuccess: () => {
+      // The user's history lists pending payments too.
+      queryClient.invalidateQueries({ queryKey: buildAccountKey() });
     },
   });
 };

@@ -12,6 +12,8 @@ const createState = set => ({
       ].slice(0, MAX_STORED_PAYMENTS),
     })),
 
+  clearPayments: () => set({ payments: [] }),
+
   setStatus: (paymentId, status) =>
     set(({ payments }) => ({
       payments: payments.map(payment =>

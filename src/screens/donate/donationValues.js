@@ -26,21 +26,13 @@ export const parseDonationAmount = ({ amountText, currency }, config) => {
 };
 
 /** Validates the text fields. parseDonationAmount checks the amount at each keystroke. */
-export const createDonationValidator = ({ limits }, isSignedIn) => {
-  const guestFields = {
-    guestName: z
-      .string()
-      .trim()
-      .min(1, 'required')
-      .refine(
-        name => countCodePoints(name) <= limits.nameMaxLength,
-        'too_long',
-      ),
-    guestEmail: z.string().trim().min(1, 'required').email('invalid_email'),
-  };
-  return createFormValidator(
+export const createDonationValidator = ({ limits, accountRules, isSignedIn }) =>
+  createFormValidator(
     z.object({
-      ...(!isSignedIn && guestFields),
+      ...(!isSignedIn && {
+        guestName: accountRules.fullName,
+        guestEmail: accountRules.email,
+      }),
       publicMessage: z
         .string()
         .refine(
@@ -49,7 +41,6 @@ export const createDonationValidator = ({ limits }, isSignedIn) => {
         ),
     }),
   );
-};
 
 export const buildInitialValues = (currency, config, formatters) => {
   const presets = config.currencies[currency].presetAmountsMinor;

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useAccountRules } from '../../hooks/useAccountRules';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isPaidStatus } from '../../hooks/usePayment';
 import { usePaymentDefaults } from '../../hooks/usePaymentDefaults';
@@ -21,6 +22,7 @@ export const useDonationForm = ({ config, onSubmit }) => {
   const navigation = useNavigation();
   const { projectId, failedPayment } = useRoute().params ?? {};
   const formatters = useFormatters();
+  const accountRules = useAccountRules();
   const { isSignedIn } = useSession();
   const { currency } = usePaymentDefaults();
   const [paymentId, setPaymentId] = useState(null);
@@ -29,7 +31,11 @@ export const useDonationForm = ({ config, onSubmit }) => {
 
   const formik = useFormik({
     initialValues: buildInitialValues(currency, config, formatters),
-    validate: createDonationValidator(config, isSignedIn),
+    validate: createDonationValidator({
+      limits: config.limits,
+      accountRules,
+      isSignedIn,
+    }),
     onSubmit: async () => onSubmit(),
   });
   const { resetForm, setFieldValue, setValues, validateForm } = formik;
