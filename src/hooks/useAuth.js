@@ -14,6 +14,7 @@ import {
   revokeSession,
 } from '../services/authService';
 import { useApiClient } from './useApiClient';
+import { useForgetGuestPayments } from './useForgetGuestPayments';
 import { useSession } from './useSession';
 
 /**
@@ -23,6 +24,7 @@ import { useSession } from './useSession';
 export const useAuth = () => {
   const apiClient = useApiClient();
   const { user, startSession, endSession } = useSession();
+  const forgetGuestPayments = useForgetGuestPayments();
 
   return {
     signIn: async credentials =>
@@ -42,12 +44,13 @@ export const useAuth = () => {
 
     deleteAccount: async password => {
       await deleteAccount(apiClient, password);
-      await endSession();
+      await Promise.all([endSession(), forgetGuestPayments()]);
     },
 
     requestErasure: email => requestErasure(apiClient, email),
     confirmErasure: async ({ email, code }) => {
       await confirmErasure(apiClient, { email, code });
+      await forgetGuestPayments();
       if (email.trim().toLowerCase() === user?.email?.toLowerCase()) {
         await endSession();
       }

@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  expectText,
+  fetchJson,
+  fillFields,
+  pressButton,
+  renderAccountTab,
+  renderAsUser,
+  submitSignIn,
+} from '../support/accountSteps';
+import { setUpRealServer } from '../support/setUpRealServer';
+
+const server = setUpRealServer();
+
+const requestDeletion = async (password, confirmation = 'DELETE') => {
+  await pressButton('Delete account');
+  await fillFields({
+    Password: password,
+    'Type DELETE to confirm': confirmation,
+  });
+  await pressButton('Delete my account');
+};
+
+const eraseData = async email => {
+  await pressButton('Privacy and my data');
+  await fillFields({ 'E-mail': email });
+  await pressButton('Send me a code');
+  await screen.findByLabelText('8-digit code');
+  await fillFields({
+    '8-digit code': await server.runFixture(
+      'readMailedCode',
+      email.toLowerCase(),
+    ),
+  });
+  await pressButton('Erase my data for good');
+  await expectText('Your data is erased');
+};
+
+test('check 12: deleting the account signs out, refuses the old credentials and anonymises the wall', async () => {
+  const user = await server.runFixture('createMember');
+  await server.runFixture('createDonation', { userId: user.id });
+  const app = await renderAsUser(server, user);
+  await app.navigate('DonationWall');
+  await expectText(user.fullName);
+  await app.navigate('Tabs', { screen: 'Account' });
+
+  await requestDeletion(user.password);
+
+  await expectText('Your account has been deleted');
+  expect(await app.adapters.tokenStore.getToken()).toBeNull();
+  await pressButton('Sign in');
+  await submitSignIn(user);
+  await expectText('The e-mail or password is wrong.');
+  await app.navigate('DonationWall');
+  await expectText('Anonymous');
+  await waitFor(() =>
+    expect([...app.adapters.storage.items.values()].join()).not.toContain(
+      user.fullName,
+    ),
+  );
+});
+
+test.each([
+  ['password', () => ['not the password'], 'This password is wrong.'],
+  ['confirmation', user => [user.password, 'yes'], 'Type DELETE to continue.'],
+])(
+  'a wrong %s deletes nothing and keeps the session',
+  async (_field, buildInput, message) => {
+    const user = await server.runFixture('createUser');
+    const app = await renderAsUser(server, user);
+
+    await requestDeletion(...buildInput(user));
+
+    await expectText(message);
+    expect(await app.adapters.tokenStore.getToken()).toBe(user.token);
+    expect(await fetchJson(server, '/me', user.headers)).toMatchObject({
+      id: user.id,
+    });
+  },
+);
+
+test('a guest donor erases their data with a mailed code', async () => {
+  const { payerEmail } = await server.runFixture('createDonation', {
+    publicMessage: 'Courage',
+  });
+  await renderAccountTab({ server });
+
+  await eraseData(payerEmail);
+
+  const wall = await fetchJson(server, '/donations/wall');
+  expect(wall.items).toMatchObject([
+    { displayName: null, publicMessage: null },
+  ]);
+});
+
+test("erasing the signed-in user's address signs out", async () => {
+  const user = await server.runFixture('createUser');
+  const app = await renderAsUser(server, user);
+
+  await eraseData(user.email.toUpperCase());
+
+  expect(await app.adapters.tokenStore.getToken()).toBeNull();
+});

@@ -1,0 +1,66 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+import { buildSession } from './createTestDevice';
+import { buildConfig } from './donationBuilders';
+import { renderApp } from './renderApp';
+import { startStubServer } from './startStubServer';
+
+/** Presses the topmost enabled button with that name. */
+export const pressButton = async name => {
+  const buttons = await screen.findAllByRole('button', {
+    name,
+    disabled: false,
+  });
+  await fireEventAsync.press(buttons.at(-1));
+};
+
+/** `textsByLabel` maps each field's label to the text to enter. */
+export const fillFields = async textsByLabel => {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  }
+};
+
+export const expectText = async text =>
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+export const submitSignIn = async ({ email, password }) => {
+  await fillFields({ 'E-mail': email, Password: password });
+  await pressButton('Sign in');
+};
+
+/** Sends a GET to the real server, outside the app, and resolves with the JSON body. */
+export const fetchJson = async (server, path, headers) => {
+  const response = await fetch(`${server.url}${path}`, { headers });
+  return response.json();
+};
+
+export const renderAccountTab = async options => {
+  const app = await renderApp(options);
+  await app.navigate('Tabs', { screen: 'Account' });
+  return app;
+};
+
+/** Opens the Account tab, signed in as the user that a fixture of the real server returned. */
+export const renderAsUser = async (server, { token, headers }, options) =>
+  renderAccountTab({
+    server,
+    session: { token, user: await fetchJson(server, '/me', headers) },
+    ...options,
+  });
+
+/** Opens the Account tab, signed in unless `session` is null, against a stub with `routes`. */
+export const renderWithRoutes = async (routes, options) => {
+  const server = await startStubServer({
+    'GET /config': buildConfig(),
+    ...routes,
+  });
+  return {
+    server,
+    app: await renderAccountTab({
+      server,
+      session: buildSession(),
+      ...options,
+    }),
+  };
+};
