@@ -1,8 +1,8 @@
 import { fetchPage } from '../lib/pagination.js';
 
-/** Reads one page of the wall. Every selected column is public. */
-export function listWallEntries(database, { projectId, cursor, limit }) {
-  const query = database('donations')
+/** Selects wall entries, hidden ones included. Every selected column is public. */
+export function selectWallEntries(database) {
+  return database('donations')
     .join('payments', 'payments.id', 'donations.paymentId')
     .joinRaw(
       'LEFT JOIN projects ON projects.id = donations.project_id AND projects.published',
@@ -17,7 +17,11 @@ export function listWallEntries(database, { projectId, cursor, limit }) {
       'donations.publicMessage',
       'donations.wallListedAt as paidAt',
     )
-    .whereRaw('wall_listed_at IS NOT NULL AND NOT hidden_from_wall');
+    .whereRaw('wall_listed_at IS NOT NULL');
+}
+
+export function listWallEntries(database, { projectId, cursor, limit }) {
+  const query = selectWallEntries(database).whereRaw('NOT hidden_from_wall');
   if (projectId) {
     query.where('donations.projectId', projectId);
   }
