@@ -52,17 +52,27 @@ const updateCachedPages = (queryClient, updateItems) => {
   }
 };
 
-/** Adds a message to the cached thread once. A gap in `sequence` refetches the missed ones. */
+const isMissingFromPage = ({ items, nextCursor }, { sequence }) =>
+  !items.some(item => item.sequence === sequence) &&
+  (nextCursor === null || sequence > items[items.length - 1].sequence);
+
+/**
+ * Adds a message to the cached thread once, in whichever order events and
+ * acknowledgements arrive. A gap in `sequence` refetches the missed messages.
+ */
 export const cacheMessage = (queryClient, message) => {
-  const data = queryClient.getQueryData(messageKeys.thread);
-  const latestSequence = data?.pages[0].items[0]?.sequence ?? 0;
-  if (message.sequence <= latestSequence) {
-    return;
+  const firstPage = queryClient.getQueryData(messageKeys.thread)?.pages[0];
+  if (firstPage && isMissingFromPage(firstPage, message)) {
+    updateCachedPages(queryClient, (items, pageIndex) =>
+      pageIndex === 0
+        ? [message, ...items].sort(
+            (left, right) => right.sequence - left.sequence,
+          )
+        : items,
+    );
   }
-  updateCachedPages(queryClient, (items, pageIndex) =>
-    pageIndex === 0 ? [message, ...items] : items,
-  );
-  if (!data || message.sequence > latestSequence + 1) {
+  const latestSequence = firstPage?.items[0]?.sequence ?? 0;
+  if (!firstPage || message.sequence > latestSequence + 1) {
     restartQuery(queryClient, messageKeys.thread);
   }
 };

@@ -8,6 +8,7 @@ import { useMessageEvents } from '../realtime/useMessageEvents';
 import { useOutboxDelivery } from '../realtime/useOutboxDelivery';
 import { usePushes } from '../realtime/usePushes';
 import { useSocketConnection } from '../realtime/useSocketConnection';
+import { useNotificationPresses } from './useNotificationPresses';
 
 const RealtimeTasks = ({ socket }) => {
   useSocketConnection(socket);
@@ -17,10 +18,11 @@ const RealtimeTasks = ({ socket }) => {
   return null;
 };
 
-/** Holds one socket per session, whichever screen is open. */
+/** Holds one socket per session, and handles notification presses, whichever screen is open. */
 export const RealtimeProvider = ({ children }) => {
   const { adapters, serviceOverrides } = useRuntime();
   const { token } = useSession();
+  useNotificationPresses();
   const url = serviceOverrides.socketUrl ?? adapters.serverUrl;
   const socket = useMemo(
     () => (token ? createSocket({ url, token }) : null),

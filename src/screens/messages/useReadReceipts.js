@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useIsForeground } from '../../hooks/useIsForeground';
 import { useIsSocketConnected, useSocket } from '../../hooks/useSocket';
 import { markRepliesRead } from '../../services/messageService';
 
@@ -10,14 +10,14 @@ export const useReadReceipts = messages => {
   const socket = useSocket();
   const isConnected = useIsSocketConnected();
   const isFocused = useIsFocused();
-  const isAppActive = useIsAppActive();
+  const isForeground = useIsForeground();
   const unreadSequence = messages.find(
     ({ senderRole, readAt }) => senderRole === 'staff' && !readAt,
   )?.sequence;
 
   useEffect(() => {
-    if (unreadSequence && isConnected && isFocused && isAppActive) {
+    if (unreadSequence && isConnected && isFocused && isForeground) {
       markRepliesRead(socket, unreadSequence);
     }
-  }, [socket, unreadSequence, isConnected, isFocused, isAppActive]);
+  }, [socket, unreadSequence, isConnected, isFocused, isForeground]);
 };
