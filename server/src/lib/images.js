@@ -3,10 +3,9 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { createFieldError } from './errors.js';
+import { encodeSizes } from './imageEncoding.js';
 
 const MAX_PIXEL_COUNT = 100_000_000;
-const WEBP_QUALITY = 70;
-const WIDTH_BY_SIZE = { small: 240, medium: 720, large: 1440 };
 
 /**
  * `images` (content) and `photos` (profiles) are served under /media by their
@@ -52,40 +51,19 @@ async function validateImage(bytes, field) {
   }
 }
 
-async function encodeSizes(bytes, field) {
-  const bytesBySize = new Map();
-  for (const [size, width] of Object.entries(WIDTH_BY_SIZE)) {
-    const encodedBytes = await sharp(bytes, {
-      autoOrient: true,
-      failOn: 'error',
-    })
-      .resize({
-        width,
-        height: Math.round(width * 1.5),
-        fit: 'inside',
-        withoutEnlargement: true,
-      })
-      .webp({ quality: WEBP_QUALITY })
-      .toBuffer()
-      .catch(() => {
-        throw createFieldError(
-          field,
-          'unsupported_image',
-          `${field} holds damaged image data`,
-        );
-      });
-    bytesBySize.set(size, encodedBytes);
-  }
-  return bytesBySize;
-}
-
 /**
  * Stores `bytes` upright, without metadata, in every size, and returns the new
  * image id. Unusable bytes throw a field error for `field`.
  */
 export async function storeImage(config, collection, { bytes, field }) {
   await validateImage(bytes, field);
-  const bytesBySize = await encodeSizes(bytes, field);
+  const bytesBySize = await encodeSizes(bytes).catch(() => {
+    throw createFieldError(
+      field,
+      'unsupported_image',
+      `${field} holds damaged image data`,
+    );
+  });
   const imageId = randomUUID();
   await mkdir(getImageDirectory(config, collection, imageId), {
     recursive: true,

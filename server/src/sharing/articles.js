@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { formatDate, getCalendarDate } from '../lib/dates.js';
 import { requireRecord } from '../lib/errors.js';
 import { getTranslator } from '../lib/i18n.js';
 import { getImageUrl } from '../lib/images.js';
@@ -55,10 +55,7 @@ async function loadNewsArticle({ config, database }, newsId, language) {
   );
   return {
     title,
-    kicker: DateTime.fromJSDate(publishedAt, {
-      zone: config.foundationTimeZone,
-      locale: language,
-    }).toFormat('d MMMM yyyy'),
+    kicker: formatDate(getCalendarDate(publishedAt, config.timeZone), language),
     description: await buildDescription(database, body),
     imageUrl: getImageUrl(config, 'images', imageId),
     body,
