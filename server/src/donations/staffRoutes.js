@@ -1,6 +1,7 @@
 import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
+import { selectWallEntries } from './wall.js';
 
 const CONDITION_BY_VIEW = {
   all: 'true',
@@ -9,22 +10,7 @@ const CONDITION_BY_VIEW = {
 };
 
 const selectEntriesForReview = database =>
-  database('donations')
-    .join('payments', 'payments.id', 'donations.paymentId')
-    .leftJoin('projects', 'projects.id', 'donations.projectId')
-    .whereNotNull('wallListedAt')
-    .select(
-      'donations.id',
-      'displayName',
-      'amountMinor',
-      'payments.currency',
-      'projectId',
-      'title as projectTitle',
-      'publicMessage',
-      'wallListedAt as paidAt',
-      'hiddenFromWall',
-      'flagCount',
-    );
+  selectWallEntries(database).select('hiddenFromWall', 'flagCount');
 
 function getReviewAction(entry, hiddenFromWall) {
   if (hiddenFromWall) {
