@@ -147,11 +147,12 @@ describeInEachLanguage(() => {
       requestPath: '/config',
       openScreen: () => openTab('donate'),
     });
+    await donation.getField('donate.amount').fill('0,50');
+    await captureScreenshot('donate-invalid');
+    await donation.getField('donate.amount').fill('5000');
     await donation.payButton.click();
     await scrollToEnd(page);
     await captureScreenshot('donate-field-errors');
-    await donation.getField('donate.amount').fill('0,50');
-    await captureScreenshot('donate-invalid');
   });
 
   test('guest payment', async ({
@@ -209,7 +210,7 @@ describeInEachLanguage(() => {
   }) => {
     const { token, id, email, fullName } = await server.runFixture(
       'createUser',
-      { fullName: LONG_NAME },
+      { fullName: LONG_NAME, email: 'aissatou@example.org' },
     );
     await openTab('donate', {
       session: { token, user: { id, email, fullName } },

@@ -48,6 +48,7 @@ test('after 60 s polling stops, and the screen still says pending', async () => 
 
   expect(paymentGateway.fetchCount).toBe(0);
   expect(screen.getByText('Payment pending')).toBeOnTheScreen();
+  expect(screen.queryByText('Checking…')).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check again' })).toBeEnabled();
 });
 

@@ -51,7 +51,6 @@ export const AmountField = ({ amount, currency, config }) => {
       hint={message ?? formatEquivalent()}
       inputMode={currency === 'EUR' ? 'decimal' : 'numeric'}
       returnKeyType="done"
-      selectTextOnFocus
       maxFontSizeMultiplier={maxFontScales.title}
       leading={isSymbolLeading && symbol}
       trailing={!isSymbolLeading && symbol}

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
-import { createRef, useRef, useState } from 'react';
+import { createRef, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -19,6 +20,9 @@ import { useDonationForm } from './useDonationForm';
 import { useDonationTarget } from './useDonationTarget';
 
 const TEXT_FIELD_NAMES = ['guestName', 'guestEmail', 'publicMessage'];
+
+const scrollToTop = scrollRef =>
+  scrollRef.current.scrollTo({ y: 0, animated: false });
 
 export const DonationForm = ({ header, config }) => {
   const { t } = useTranslation('donations');
@@ -44,7 +48,14 @@ export const DonationForm = ({ header, config }) => {
     formik.setFieldValue('projectId', projectId),
   );
 
-  const scrollToTop = () => scrollRef.current.scrollTo({ y: 0 });
+  // The notice of a failed payment is at the top of the form.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasPaymentFailed) {
+        scrollToTop(scrollRef);
+      }
+    }, [hasPaymentFailed]),
+  );
 
   const focusFirstError = errors => {
     const fieldName = TEXT_FIELD_NAMES.find(name => errors[name]);
@@ -65,7 +76,7 @@ export const DonationForm = ({ header, config }) => {
     }
     if (fieldErrors.projectId) {
       target.query.refetch();
-      scrollToTop();
+      scrollToTop(scrollRef);
     }
   };
 
@@ -112,7 +123,7 @@ export const DonationForm = ({ header, config }) => {
         createIntent={createIntent}
         onStart={paymentId => {
           trackPayment(paymentId);
-          scrollToTop();
+          scrollToTop(scrollRef);
         }}
         onFieldErrors={showFieldErrors}
       />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../theme';
 import { useOpenDonate } from '../donate/useOpenDonate';
@@ -24,10 +24,11 @@ const FeaturedProject = ({ project, width }) => {
         style={styles.card}
       />
       {project.acceptsDonations && (
-        <IconButton
-          variant="primary"
-          icon="heart"
-          label={t('home.donateTo', { title: project.title })}
+        <Button
+          variant="accent"
+          size="small"
+          label={t('common:tabs.donate')}
+          accessibilityLabel={t('home.donateTo', { title: project.title })}
           onPress={() => openDonate(project.id)}
           style={styles.donateButton}
         />

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { StateView } from '../../components/StateView';
 import { useFormatters } from '../../hooks/useFormatters';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { useOpenCheckout } from './useOpenCheckout';
 
 export const PendingPayment = ({ payment, isPolling, onCheckAgain }) => {
@@ -23,13 +23,11 @@ export const PendingPayment = ({ payment, isPolling, onCheckAgain }) => {
           ? t('status.underReview')
           : t('status.pendingMessage', { amount })
       }
-      action={
-        !isPolling && {
-          label: t('status.checkAgain'),
-          size: 'regular',
-          onPress: onCheckAgain,
-        }
-      }
+      action={{
+        label: t('status.checkAgain'),
+        size: 'regular',
+        onPress: onCheckAgain,
+      }}
       secondaryAction={
         checkoutUrl &&
         !underReview && {
@@ -52,7 +50,6 @@ export const PendingPayment = ({ payment, isPolling, onCheckAgain }) => {
 
 const styles = StyleSheet.create({
   progress: {
-    minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

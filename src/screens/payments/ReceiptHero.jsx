@@ -65,7 +65,7 @@ export const ReceiptHero = ({ payment }) => {
   const { t } = useTranslation('donations');
   const insets = useSafeAreaInsets();
   // The Offline banner floats below the header.
-  const bannerClearance = useIsOffline() ? sizes.header + spacing.xxl : 0;
+  const bannerClearance = useIsOffline() ? sizes.header + spacing.xxxl : 0;
   const { title, message } = getTexts(payment, t);
 
   return (
