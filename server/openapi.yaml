@@ -2387,7 +2387,10 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PlanFields'
+              allOf:
+                - $ref: '#/components/schemas/PlanFields'
+                - type: object
+                  required: [version]
       responses:
         '200':
           description: The plan.
@@ -3369,6 +3372,8 @@ components:
         action: { type: string }
         resourceType: { type: string }
         resourceId:
+          $ref: '#/components/schemas/NullableString'
+        resourceTitle:
           $ref: '#/components/schemas/NullableString'
         changedFields: { type: array, items: { type: string } }
         createdAt:
