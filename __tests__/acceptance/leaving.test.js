@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import {
+  enterMailedCode,
   expectText,
   fetchJson,
   fillFields,
@@ -9,6 +10,12 @@ import {
   renderAsUser,
   submitSignIn,
 } from '../support/accountSteps';
+import {
+  fillGuestDetails,
+  fillInput,
+  openDonateTab,
+  submitDonation,
+} from '../support/donationSteps';
 import { setUpRealServer } from '../support/setUpRealServer';
 
 const server = setUpRealServer();
@@ -26,13 +33,7 @@ const eraseData = async email => {
   await pressButton('Privacy and my data');
   await fillFields({ 'E-mail': email });
   await pressButton('Send me a code');
-  await screen.findByLabelText('8-digit code');
-  await fillFields({
-    '8-digit code': await server.runFixture(
-      'readMailedCode',
-      email.toLowerCase(),
-    ),
-  });
+  await enterMailedCode(server, email.toLowerCase());
   await pressButton('Erase my data for good');
   await expectText('Your data is erased');
 };
@@ -92,6 +93,26 @@ test('a guest donor erases their data with a mailed code', async () => {
   expect(wall.items).toMatchObject([
     { displayName: null, publicMessage: null },
   ]);
+});
+
+test("erasure removes a guest's payment from the phone", async () => {
+  const app = await renderAccountTab({ server });
+  const readStorage = () => [...app.adapters.storage.items.values()].join();
+  await openDonateTab(app);
+  await fillInput('Amount', '1000');
+  await fillGuestDetails();
+  await submitDonation();
+  await expectText('Payment pending');
+  await server.runFixture('approveCheckout');
+  await pressButton('Done');
+  const [{ paymentId }] = await server.runFixture('listCheckouts');
+  expect(readStorage()).toContain(paymentId);
+  await app.navigate('Tabs', { screen: 'Account' });
+
+  await eraseData('moussa.sow@example.org');
+
+  await waitFor(() => expect(readStorage()).not.toContain('Moussa Sow'));
+  expect(readStorage()).not.toContain(paymentId);
 });
 
 test("erasing the signed-in user's address signs out", async () => {

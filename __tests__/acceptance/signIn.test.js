@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  enterMailedCode,
   expectText,
   fetchJson,
   fillFields,
@@ -29,13 +30,6 @@ const createAccount = async email => {
 const signOut = async () => {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
-};
-
-const enterMailedCode = async () => {
-  await screen.findByLabelText('8-digit code');
-  await fillFields({
-    '8-digit code': await server.runFixture('readMailedCode', EMAIL),
-  });
 };
 
 test('an address is one account whatever its case, and the password is never trimmed', async () => {
@@ -69,7 +63,7 @@ test('a member whom staff added claims the account with a mailed code', async ()
   await renderAccountTab({ server });
   await createAccount(EMAIL);
 
-  await enterMailedCode();
+  await enterMailedCode(server, EMAIL);
   await pressButton('Activate my account');
 
   await expectText(member.memberNumber);
@@ -86,7 +80,7 @@ test('a mailed code resets the password and signs in, after a wrong code is refu
   await fillFields({ '8-digit code': '0000 0000', 'New password': PASSWORD });
   await pressButton('Save new password');
   await expectText(/code is wrong or has expired/);
-  await enterMailedCode();
+  await enterMailedCode(server, EMAIL);
   await pressButton('Save new password');
 
   await expectText(user.fullName);

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSession } from './createTestDevice';
 import { buildConfig } from './donationBuilders';
@@ -27,6 +27,16 @@ export const expectText = async text =>
 export const submitSignIn = async ({ email, password }) => {
   await fillFields({ 'E-mail': email, Password: password });
   await pressButton('Sign in');
+};
+
+/** Waits for the real server's worker to mail a code to `email`, and enters it. */
+export const enterMailedCode = async (server, email) => {
+  const code = await waitFor(async () => {
+    const mailedCode = await server.runFixture('readMailedCode', email);
+    expect(mailedCode).not.toBeNull();
+    return mailedCode;
+  });
+  await fillFields({ '8-digit code': code });
 };
 
 /** Sends a GET to the real server, outside the app, and resolves with the JSON body. */

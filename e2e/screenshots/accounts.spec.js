@@ -1,5 +1,5 @@
 import { test } from '../support/accountScreenshots';
-import { describeInEachLanguage } from '../support/screenshots';
+import { describeInEachLanguage, expect } from '../support/screenshots';
 
 const EMAIL = 'awa.ndoye@example.org';
 
@@ -76,10 +76,9 @@ describeInEachLanguage(() => {
     await user.capture('data-erasure', 'erasure.introduction');
     await user.press('code.send');
     await user.capture('data-erasure-code', 'code.hint');
-    await user.fill(
-      'code.label',
-      await server.runFixture('readMailedCode', EMAIL),
-    );
+    const readCode = () => server.runFixture('readMailedCode', EMAIL);
+    await expect.poll(readCode).not.toBeNull();
+    await user.fill('code.label', await readCode());
     await user.press('erasure.submit');
     await user.capture('data-erasure-done', 'erasure.doneTitle');
   });

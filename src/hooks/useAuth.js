@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { noop, useQueryClient } from '@tanstack/react-query';
 
 import {
   changePassword,
@@ -25,6 +25,13 @@ export const useAuth = () => {
   const apiClient = useApiClient();
   const { user, startSession, endSession } = useSession();
   const forgetGuestPayments = useForgetGuestPayments();
+  const queryClient = useQueryClient();
+
+  // Public lists on the phone, such as the wall, still hold the erased name.
+  const forgetErasedData = async () => {
+    await forgetGuestPayments();
+    queryClient.invalidateQueries({ refetchType: 'all' });
+  };
 
   return {
     signIn: async credentials =>
@@ -44,16 +51,17 @@ export const useAuth = () => {
 
     deleteAccount: async password => {
       await deleteAccount(apiClient, password);
-      await Promise.all([endSession(), forgetGuestPayments()]);
+      await endSession();
+      await forgetErasedData();
     },
 
     requestErasure: email => requestErasure(apiClient, email),
     confirmErasure: async ({ email, code }) => {
       await confirmErasure(apiClient, { email, code });
-      await forgetGuestPayments();
       if (email.trim().toLowerCase() === user?.email?.toLowerCase()) {
         await endSession();
       }
+      await forgetErasedData();
     },
   };
 };
