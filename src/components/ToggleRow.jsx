@@ -30,7 +30,7 @@ export const ToggleRow = ({
       style={[styles.row, padded && styles.padded, disabled && styles.disabled]}
     >
       <RowContent tone={disabled ? 'neutral' : 'primary'} {...contentProps} />
-      <View style={[styles.track, value && styles.activeTrack]}>
+      <View style={[styles.track, value && !disabled && styles.activeTrack]}>
         <Animated.View
           style={[styles.thumb, { transform: [{ translateX }] }]}
         />

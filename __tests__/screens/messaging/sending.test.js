@@ -49,9 +49,7 @@ test('a message over the limit is kept, with the limit shown', async () => {
     routes: { 'GET /config': { limits: { messageMaxLength: 4000 } } },
   });
   fireEvent.changeText(getComposer(), 'x'.repeat(4001));
-  await screen.findByText(
-    'Your message has 4,001 characters. The limit is 4,000.',
-  );
+  await screen.findByText('Too long: 4,001 characters out of 4,000.');
   expect(getSendButton()).toBeDisabled();
 });
 

@@ -1,3 +1,4 @@
+import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
 
 export function selectUserMessages(database, userId) {
@@ -23,8 +24,16 @@ export function fetchMessagePage(query, { cursor, limit }, mapRow) {
   });
 }
 
-export function lockConversation(transaction, filter) {
-  return transaction('conversations').where(filter).forUpdate().first();
+/** Locks the user's row first, as an account deletion does, so that the two cannot deadlock. */
+export async function lockConversation(transaction, filter) {
+  await transaction('users')
+    .whereIn('id', transaction('conversations').where(filter).select('user_id'))
+    .forKeyShare()
+    .select('id');
+  return requireRecord(
+    await transaction('conversations').where(filter).forUpdate().first(),
+    'Conversation',
+  );
 }
 
 export async function lockOrCreateConversation(transaction, userId, now) {

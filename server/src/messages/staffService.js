@@ -1,4 +1,3 @@
-import { requireRecord } from '../lib/errors.js';
 import { deleteImage, storeImage } from '../lib/images.js';
 import { notifyOfReply } from '../notifications/replies.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
@@ -23,10 +22,9 @@ function changeConversation(
   change,
 ) {
   return context.database.transaction(async transaction => {
-    const conversation = requireRecord(
-      await lockConversation(transaction, { id: conversationId }),
-      'Conversation',
-    );
+    const conversation = await lockConversation(transaction, {
+      id: conversationId,
+    });
     const result = await change(transaction, conversation);
     if (result.hasChanged) {
       await recordAuditEvent(transaction, staffUser, {

@@ -62,8 +62,6 @@ export const Attachment = ({ messageId, url }) => {
 
 const styles = StyleSheet.create({
   frame: {
-    width: 230,
-    maxWidth: '100%',
     minHeight: 150,
     marginVertical: spacing.xs,
     overflow: 'hidden',

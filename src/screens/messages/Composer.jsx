@@ -64,7 +64,6 @@ export const Composer = ({ onSend }) => {
         <TextField
           hideLabel
           multiline
-          rows={draft ? undefined : 1}
           label={t('composer.label')}
           placeholder={t('composer.label')}
           value={draft}

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    columnGap: spacing.xxl,
     marginVertical: -spacing.sm,
   },
 });

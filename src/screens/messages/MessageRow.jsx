@@ -31,7 +31,13 @@ const TeamMessage = ({
         <View style={styles.avatar}>
           <Logo size={20} />
         </View>
-        <View style={[styles.bubble, styles.teamBubble]}>
+        <View
+          style={[
+            styles.bubble,
+            styles.teamBubble,
+            attachmentUrl && styles.imageBubble,
+          ]}
+        >
           {showsSender && (
             <AppText variant="caption" color="primary">
               {t('thread.team')}
@@ -133,6 +139,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadows.card,
   },
+  imageBubble: { width: 280 },
   teamTime: { marginLeft: AVATAR_SIZE + spacing.sm },
   avatar: {
     width: AVATAR_SIZE,
