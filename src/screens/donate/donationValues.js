@@ -4,13 +4,11 @@ import { countCodePoints } from '../../utils/countCodePoints';
 import { createFormValidator } from '../../utils/createFormValidator';
 import { parseAmount } from '../../utils/parseAmount';
 
-const MIN_GROUPED_AMOUNT_CENTS = 100_000;
+const THOUSANDS_SEPARATOR_PATTERN = /\D(?=\d{3})/g;
 
-/** Formats an amount so that parseAmount reads it back: "1,500" euros would be ambiguous. */
+/** Omits thousands separators, which adding or deleting a digit would misplace. */
 export const formatAmountInput = (amountMinor, currency, { formatAmount }) =>
-  formatAmount(amountMinor, currency, {
-    exact: amountMinor >= MIN_GROUPED_AMOUNT_CENTS,
-  });
+  formatAmount(amountMinor, currency).replace(THOUSANDS_SEPARATOR_PATTERN, '');
 
 /** Returns `{ amountMinor }` for an amount within its currency's limits, else `{ errorCode }`. */
 export const parseDonationAmount = ({ amountText, currency }, config) => {

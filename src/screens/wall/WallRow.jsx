@@ -7,6 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { colors, radii, spacing } from '../../theme';
 import { getDonationTargetName } from './getDonationTargetName';
 
+const NBSP = '\u00A0';
+
 /** `action` is a 44 pt control, shown after the amount. */
 export const WallRow = ({ entry, showTarget = true, action, style }) => {
   const { t } = useTranslation('donations');
@@ -14,14 +16,14 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
   const { displayName, amountMinor, currency, publicMessage, paidAt } = entry;
   const caption = [
     showTarget && getDonationTargetName(entry, t),
-    formatRelativeTime(paidAt),
+    formatRelativeTime(paidAt).replace(/ /g, NBSP),
   ].filter(Boolean);
 
   return (
     <View testID="wall-row" style={[styles.row, style]}>
       <Avatar name={displayName} />
       <View accessible style={styles.content}>
-        <View style={styles.headline}>
+        <View style={[styles.headline, action && styles.actionClearance]}>
           <AppText variant="bodyStrong" style={styles.name}>
             {displayName ?? t('common:anonymous')}
           </AppText>
@@ -69,10 +71,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: spacing.xs,
     backgroundColor: colors.background,
   },
-  // The touch target overlaps the row's padding and gap.
-  action: {
-    marginTop: -spacing.md,
-    marginLeft: -spacing.md,
-    marginRight: -spacing.lg,
-  },
+  action: { position: 'absolute', top: 2, right: 0 },
+  actionClearance: { marginRight: spacing.xxl },
 });
