@@ -11,10 +11,12 @@ const TEXT_FUNCTIONS = String.raw`
   ALTER TEXT SEARCH CONFIGURATION unaccented
     ALTER MAPPING FOR word, hword, hword_part, numword WITH unaccent, simple;
 
+  -- Ends each block with a full stop, so that excerpts do not run together.
   -- Sanitised HTML escapes no other entity than these.
   CREATE FUNCTION convert_html_to_text(html text) RETURNS text LANGUAGE plpgsql IMMUTABLE AS $$
   BEGIN
     html := regexp_replace(html, '</{0,1}(a|b|em|i|s|span|strong|u)\M[^>]*>', '', 'g');
+    html := regexp_replace(html, '([[:alnum:]])</(h[1-6]|li|p)>', '\1. ', 'g');
     html := btrim(regexp_replace(html, '(<[^>]*>|&nbsp;|\s)+', ' ', 'g'));
     html := replace(replace(replace(html, '&lt;', '<'), '&gt;', '>'), '&quot;', '"');
     RETURN replace(html, '&amp;', '&');
@@ -96,7 +98,7 @@ const DOCUMENTS = `
 
     CASE kind
       WHEN 'projects' THEN
-        content := concat_ws(' · ', NEW.summary, NEW.location_text, convert_html_to_text(NEW.body));
+        content := concat_ws('. ', rtrim(NEW.summary, '.'), NEW.location_text, convert_html_to_text(NEW.body));
         details := jsonb_build_object('summary', NEW.summary, 'domain', NEW.domain, 'coverId', NEW.cover_id);
       WHEN 'news' THEN
         content := convert_html_to_text(NEW.body);

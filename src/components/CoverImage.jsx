@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { covers } from '../assets/covers';
+import { useIsOffline } from '../hooks/useConnectivity';
 import { tones } from '../theme';
 import { getImageVariantUrl } from '../utils/getImageVariantUrl';
 
@@ -17,6 +18,14 @@ export const CoverImage = ({
 }) => {
   const [failedUrl, setFailedUrl] = useState(null);
   const isRemote = Boolean(url) && url !== failedUrl;
+  const isOffline = useIsOffline();
+
+  // A failed image is requested again once the server is back.
+  useEffect(() => {
+    if (!isOffline) {
+      setFailedUrl(null);
+    }
+  }, [isOffline]);
 
   return (
     <View

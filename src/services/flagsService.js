@@ -1,3 +1,3 @@
 export const flagDonation = async (apiClient, donationId) => {
-  await apiClient.post(`/donations/${donationId}/flags`, {});
+  await apiClient.post(`/donations/${donationId}/flags`);
 };

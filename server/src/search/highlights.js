@@ -15,8 +15,10 @@ export function parseSegments(headline) {
 
 /** Returns the segments of an excerpt, with an ellipsis for each word that was cut. */
 export function parseExcerpt({ excerpt, isStartCut, isEndCut }) {
-  const withStart = isStartCut ? excerpt.replace(/^\p{L}*\s*/u, '…') : excerpt;
+  const withStart = isStartCut
+    ? excerpt.replace(/^[\p{L}\p{N}]*[\s\p{P}]*/u, '…')
+    : excerpt;
   return parseSegments(
-    isEndCut ? withStart.replace(/\s*\p{L}*$/u, '…') : withStart,
+    isEndCut ? withStart.replace(/[\s\p{P}]*[\p{L}\p{N}]*$/u, '…') : withStart,
   );
 }

@@ -2,8 +2,8 @@ import { selectPagesForLanguage } from '../pages/repository.js';
 import { HEADLINE_OPTIONS } from './highlights.js';
 
 const GROUP_LIMIT = 10;
-const EXCERPT_LENGTH = 110;
-const EXCERPT_LEAD_LENGTH = 30;
+const EXCERPT_LENGTH = 76;
+const EXCERPT_LEAD_LENGTH = 26;
 
 function buildCandidateSql(matchCondition, isTitleMatch) {
   return `(

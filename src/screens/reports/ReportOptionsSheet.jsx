@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 
+// iOS cannot present its viewer while a modal is being dismissed.
+const DISMISSAL_DELAY_MS = 400;
+
 /** The actions on a downloaded report. */
 export const ReportOptionsSheet = ({
   title,
@@ -13,9 +16,13 @@ export const ReportOptionsSheet = ({
   onClose,
 }) => {
   const { t } = useTranslation('reading');
-  const closeAndRun = action => () => {
+  const openSavedCopy = () => {
     onClose();
-    action();
+    setTimeout(onOpenSavedCopy, DISMISSAL_DELAY_MS);
+  };
+  const removeCopy = () => {
+    onClose();
+    onRemove();
   };
 
   return (
@@ -25,14 +32,14 @@ export const ReportOptionsSheet = ({
           variant="outline"
           icon="file-text"
           label={t('reports.actions.openEarlier')}
-          onPress={closeAndRun(onOpenSavedCopy)}
+          onPress={openSavedCopy}
         />
       )}
       <Button
         variant="danger"
         icon="trash-2"
         label={t('reports.actions.remove')}
-        onPress={closeAndRun(onRemove)}
+        onPress={removeCopy}
       />
     </BottomSheet>
   );
