@@ -20,7 +20,7 @@ export async function issuePrintableCard(context, staffUser, userId) {
   });
   await recordAuditEvent(database, staffUser, {
     action: 'export',
-    resourceType: 'member_card',
+    resourceType: 'memberCard',
     resourceId: userId,
   });
   return {

@@ -1,6 +1,5 @@
 import { sendCsvExport } from '../lib/csvExport.js';
 import { getToday } from '../lib/dates.js';
-import { getMembershipStatus } from '../memberships/dates.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
 import { selectMembers } from './queries.js';
 
@@ -44,7 +43,6 @@ export async function exportMembers(
       end_date: user => user.membershipEndDate,
       legacy_member_number: user => user.legacyMemberNumber,
       language: user => user.language,
-      status: user => getMembershipStatus(user.membershipEndDate, today),
     },
   });
 }

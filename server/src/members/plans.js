@@ -1,24 +1,17 @@
+import { keepValue, parseFields } from '../content/parseFields.js';
+import { lockVersion } from '../content/versions.js';
 import { requireRecord } from '../lib/errors.js';
 import { normalizeText, parseRequiredText } from '../lib/text.js';
 import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
-import { createStaffError } from '../staff/staffErrorCodes.js';
 
 const PARSER_BY_FIELD = {
   nameEn: parseRequiredText,
   nameFr: parseRequiredText,
   descriptionEn: normalizeText,
   descriptionFr: normalizeText,
-  priceEurMinor: amountMinor => amountMinor,
-  priceXofMinor: amountMinor => amountMinor,
+  priceEurMinor: keepValue,
+  priceXofMinor: keepValue,
 };
-
-function parsePlanFields(body) {
-  return Object.fromEntries(
-    Object.entries(PARSER_BY_FIELD)
-      .filter(([field]) => field in body)
-      .map(([field, parseValue]) => [field, parseValue(body[field], field)]),
-  );
-}
 
 function createPlan({ database }, staffUser, body) {
   return database.transaction(async transaction => {
@@ -26,7 +19,7 @@ function createPlan({ database }, staffUser, body) {
       transaction.raw('max(sort_order) + 1'),
     );
     const [plan] = await transaction('membership_plans')
-      .insert({ ...parsePlanFields(body), sortOrder })
+      .insert({ ...parseFields(body, PARSER_BY_FIELD), sortOrder })
       .returning('*');
     await recordAuditEvent(transaction, staffUser, {
       action: 'create',
@@ -39,20 +32,11 @@ function createPlan({ database }, staffUser, body) {
 
 function updatePlan({ database }, staffUser, { id, body }) {
   return database.transaction(async transaction => {
-    const plan = requireRecord(
-      await transaction('membership_plans')
-        .where({ id })
-        .forNoKeyUpdate()
-        .first(),
-      'Plan',
-    );
-    if (body.version && body.version !== plan.version) {
-      throw createStaffError(
-        'version_conflict',
-        `version must be ${plan.version}, received ${body.version}`,
-      );
-    }
-    const fields = parsePlanFields(body);
+    const plan = await lockVersion(transaction, 'membership_plans', {
+      id,
+      version: body.version,
+    });
+    const fields = parseFields(body, PARSER_BY_FIELD);
     const [updatedPlan] = await transaction('membership_plans')
       .where({ id })
       .update({ ...fields, version: plan.version + 1 })

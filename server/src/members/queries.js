@@ -3,6 +3,7 @@ import { buildContainsPattern } from '../lib/text.js';
 import { EXPIRING_DAY_COUNT } from '../memberships/dates.js';
 
 const MAX_TERM_COUNT = 6;
+const TRIGRAM_LENGTH = 3;
 const PHONE_PATTERN = /^\+?[\d\s().]{6,}$/;
 
 export const MEMBER_ORDER = { sortName: 'sort_name', id: 'id' };
@@ -28,10 +29,25 @@ function splitSearchTerms(searchText) {
   if (PHONE_PATTERN.test(text)) {
     return [text.replace(/\D/g, '').replace(/^0+(?=\d{6})/, '')];
   }
-  return text.split(/\s+/).filter(Boolean).slice(0, MAX_TERM_COUNT);
+  return text
+    .split(/\s+/)
+    .filter(term => /[\p{L}\p{N}]/u.test(term))
+    .slice(0, MAX_TERM_COUNT);
+}
+
+/** The trigram index finds a shorter term only at the start of a word. */
+function filterByShortTerm(query, term) {
+  query.whereRaw(
+    `(sort_name LIKE fold_member_text(:prefix) OR sort_name LIKE '% ' || fold_member_text(:prefix)
+      OR legacy_member_number = upper(:term))`,
+    { prefix: buildContainsPattern(term).slice(1), term },
+  );
 }
 
 function filterByTerm(query, term) {
+  if (term.length < TRIGRAM_LENGTH) {
+    return filterByShortTerm(query, term);
+  }
   query.whereRaw(
     `(sort_name LIKE fold_member_text(:pattern) OR email LIKE lower(:pattern) OR phone LIKE :pattern
       OR member_number LIKE upper(:pattern) OR legacy_member_number ILIKE :pattern)`,

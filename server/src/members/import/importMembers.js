@@ -5,11 +5,8 @@ import { parseList } from './parseList.js';
 import { createReport } from './report.js';
 import { writeRows } from './writeRows.js';
 
-const BATCH_SIZE = 500;
-
 /** No number of the file may be issued to someone else, even if its row is left out for now. */
-function startImport({ database }, staffUser, rows) {
-  const memberNumbers = rows
+function startImport({ database }, staffUser, memberNumbers) {
     .map(row => row.member.memberNumber)
     .filter(Boolean);
   return database.transaction(async transaction => {
@@ -48,16 +45,15 @@ export async function importMembers(
 ) {
   const { database } = context;
   const plans = await database('membership_plans').orderBy('sort_order');
-  const { rows, ignoredColumns } = await parseList(bytes, {
+  const { ignoredColumns, memberNumbers, batches } = await parseList(bytes, {
     plans,
     ...defaults,
   });
   if (!dryRun) {
-    await startImport(context, staffUser, rows);
+    await startImport(context, staffUser, memberNumbers);
   }
   const report = createReport(attachLines);
-  while (rows.length > 0) {
-    const batch = rows.splice(0, BATCH_SIZE);
+  for await (const batch of batches) {
     const matchedRows = dryRun
       ? await matchRows(database, batch)
       : await importBatch(context, batch, attachLines);

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   buildImportKey,
   buildNameAndPhoneKey,
@@ -6,11 +5,11 @@ import {
   listNumbers,
 } from './identity.js';
 import { createPlanFinder } from './lookups.js';
-import { parseRow } from './parseRow.js';
+import { parseRow, scanRecord } from './parseRow.js';
 import { buildProblem } from './problems.js';
 import { readTable } from './readTable.js';
 
-const ROWS_PER_EVENT_LOOP_TURN = 200;
+const BATCH_SIZE = 500;
 
 /** Returns a function that adds a problem to a row that repeats an earlier one. */
 function createDuplicateCheck() {
@@ -36,23 +35,40 @@ function createDuplicateCheck() {
   };
 }
 
-/** Reads a member list as `{ rows, ignoredColumns }`, with each row as `parseRow` returns it. */
-export async function parseList(bytes, { plans, ...defaults }) {
-  const { columns, records } = await readTable(bytes);
-  const options = { columns, findPlan: createPlanFinder(plans), ...defaults };
+async function* generateBatches(records, options) {
   const checkDuplicate = createDuplicateCheck();
   const rows = [];
-  // Each record is released once parsed, so that the file is not held twice.
-  records.reverse();
-  while (records.length > 0) {
-    const row = parseRow(records.pop(), options);
+  for await (const record of records) {
+    const row = parseRow(record, options);
     if (row.problems.length === 0) {
       checkDuplicate(row);
     }
     rows.push(row);
-    if (rows.length % ROWS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
+    if (rows.length === BATCH_SIZE) {
+      yield rows.splice(0);
     }
   }
-  return { rows, ignoredColumns: columns.ignoredColumns };
+  yield rows;
+}
+
+/**
+ * Reads a member list as `{ ignoredColumns, memberNumbers, batches }`. A first
+ * pass finds whatever refuses the file, so that `batches` can then yield the
+ * rows of `parseRow` for writing without holding them all in memory.
+ */
+export async function parseList(bytes, { plans, ...defaults }) {
+  const { columns, iterateRecords } = await readTable(bytes);
+  const memberNumbers = [];
+  for await (const record of iterateRecords()) {
+    memberNumbers.push(scanRecord(record, columns));
+  }
+  return {
+    ignoredColumns: columns.ignoredColumns,
+    memberNumbers: memberNumbers.filter(Boolean),
+    batches: generateBatches(iterateRecords(), {
+      columns,
+      findPlan: createPlanFinder(plans),
+      ...defaults,
+    }),
+  };
 }

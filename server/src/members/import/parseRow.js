@@ -10,6 +10,8 @@ import { FIELDS } from './columns.js';
 import { findCountry, findLanguage } from './lookups.js';
 import { buildProblem } from './problems.js';
 
+// The zero-width joiner and non-joiner are part of a spelling.
+const INVISIBLE_MARK_PATTERN = /(?!\p{Join_Control})\p{Cf}/gu;
 const PLACEHOLDER_PATTERN = /^([-–—?/]+|#?n\/a|null|none|n[ée]ant|aucune?)$/i;
 // The apostrophe with which an export keeps a cell from running as a formula.
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
@@ -17,16 +19,28 @@ const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
 function cleanCell(cell = '') {
   const text = cell
     .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE_MARK_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(FORMULA_ESCAPE_PATTERN, '');
   return text && !PLACEHOLDER_PATTERN.test(text) ? text : null;
 }
 
-function readCells(record, indexByField) {
+function readCells(record, indexByField, fields = FIELDS) {
   const readCell = field => cleanCell(record.cells[indexByField[field]]);
-  return Object.fromEntries(FIELDS.map(field => [field, readCell(field)]));
+  return Object.fromEntries(fields.map(field => [field, readCell(field)]));
+}
+
+/** Throws if the record refuses the whole file, and else returns its number in our format, if any. */
+export function scanRecord(record, { indexByField }) {
+  const ignoreProblem = () => null;
+  const cells = readCells(record, indexByField, [
+    'memberNumber',
+    'startDate',
+    'endDate',
+  ]);
+  readPeriod(cells, record, ignoreProblem);
+  return readNumbers(cells, ignoreProblem).memberNumber;
 }
 
 /** Reads one record of `readTable` as `{ line, member, problems }`. */

@@ -79,40 +79,44 @@ async function findHeader(bytes) {
   return bestHeader;
 }
 
-/**
- * Reads a CSV file as `{ columns, records }`. The records are the rows below
- * the header that are neither empty nor a repeat of the header.
- */
-export async function readTable(bytes) {
-  if (!isUtf8(bytes) || bytes.includes(0)) {
-    throw new ImportFileError(
-      'not_utf8_text',
-      'file is not UTF-8 text: in the spreadsheet, save it as "CSV UTF-8"',
-    );
-  }
-  const header = await findHeader(bytes);
-  const columns = mapColumns(header);
+/** Yields the records below `header` that are neither empty nor a repeat of it. */
+async function* readDataRecords(bytes, header) {
   const headerText = header.cells.join('');
-  const records = [];
+  let rowCount = 0;
   for await (const record of readRecords(bytes, {
     delimiter: header.delimiter,
   })) {
     const text = record.cells.join('');
     if (record.line > header.line && text.trim() && text !== headerText) {
-      records.push(record);
+      rowCount += 1;
+      yield record;
     }
-    if (records.length > MAX_ROW_COUNT || record.line > MAX_LINE_COUNT) {
+    if (rowCount > MAX_ROW_COUNT || record.line > MAX_LINE_COUNT) {
       throw new ImportFileError(
         'too_many_rows',
         `file must have at most ${MAX_ROW_COUNT} rows`,
       );
     }
   }
-  if (records.length === 0) {
+  if (rowCount === 0) {
     throw new ImportFileError(
       'no_rows',
       `file has no row below the header on line ${header.line}`,
     );
   }
-  return { columns, records };
+}
+
+/** Opens a CSV file as `{ columns, iterateRecords }`. Each iteration parses `bytes` again. */
+export async function readTable(bytes) {
+  if (!isUtf8(bytes) || bytes.includes(0)) {
+    throw new ImportFileError(
+      'not_utf8_text',
+      'file is not UTF-8 text, or holds NUL bytes: in the spreadsheet, save it as "CSV UTF-8"',
+    );
+  }
+  const header = await findHeader(bytes);
+  return {
+    columns: mapColumns(header),
+    iterateRecords: () => readDataRecords(bytes, header),
+  };
 }
