@@ -7,8 +7,6 @@ import { writeRows } from './writeRows.js';
 
 /** No number of the file may be issued to someone else, even if its row is left out for now. */
 function startImport({ database }, staffUser, memberNumbers) {
-    .map(row => row.member.memberNumber)
-    .filter(Boolean);
   return database.transaction(async transaction => {
     await advanceMemberNumberCounters(transaction, memberNumbers);
     await recordAuditEvent(transaction, staffUser, {
