@@ -252,6 +252,16 @@ paths:
             in: query,
             schema: { $ref: '#/components/schemas/PaymentKind' },
           }
+        - {
+            name: status,
+            in: query,
+            schema: { $ref: '#/components/schemas/PaymentStatus' },
+          }
+        - {
+            name: method,
+            in: query,
+            schema: { $ref: '#/components/schemas/PaymentMethod' },
+          }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -2401,6 +2411,660 @@ paths:
         default:
           $ref: '#/components/responses/Error'
 
+  /payments/{id}/transfer:
+    get:
+      operationId: getTransfer
+      summary: Read a transfer with the accounts that take it
+      security: [userSession: [], {}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {
+            name: X-Client-Secret,
+            in: header,
+            schema: { $ref: '#/components/schemas/ClientSecret' },
+          }
+      responses:
+        '200':
+          description: The transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/transfer/sender:
+    put:
+      operationId: setTransferSender
+      summary: Give the sending phone number or transaction id
+      security: [userSession: [], {}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {
+            name: X-Client-Secret,
+            in: header,
+            schema: { $ref: '#/components/schemas/ClientSecret' },
+          }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                phone: { type: string, nullable: true, maxLength: 40 }
+                transactionId: { type: string, nullable: true, maxLength: 80 }
+      responses:
+        '200':
+          description: The transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+        default:
+          $ref: '#/components/responses/Error'
+  /payments/{id}/transfer/cancel:
+    post:
+      operationId: cancelOwnTransfer
+      summary: Cancel a transfer that has not been received
+      security: [userSession: [], {}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {
+            name: X-Client-Secret,
+            in: header,
+            schema: { $ref: '#/components/schemas/ClientSecret' },
+          }
+      responses:
+        '200':
+          description: The transfer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+        default:
+          $ref: '#/components/responses/Error'
+  /expenses:
+    get:
+      operationId: listExpenses
+      summary: List the expenses of a project, or of the general fund, newest first
+      security: []
+      parameters:
+        - {
+            name: projectId,
+            in: query,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/Expense' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+  /expenses/summary:
+    get:
+      operationId: getSpending
+      summary: Read what a project, or the general fund, raised and spent
+      description: >-
+        A project is always shown in its own currency. `currency` applies to the general fund.
+      security: []
+      parameters:
+        - {
+            name: projectId,
+            in: query,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - {
+            name: currency,
+            in: query,
+            schema: { type: string, enum: [EUR, XOF], default: EUR },
+          }
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Spending'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments:
+    get:
+      operationId: listStaffPayments
+      summary: Search payments, newest first
+      description: >-
+        The order and the dates use `paidAt`, or `createdAt` until the payment is received.
+      security: [adminSession: []]
+      parameters:
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - {
+            name: status,
+            in: query,
+            schema: { $ref: '#/components/schemas/PaymentStatus' },
+          }
+        - {
+            name: kind,
+            in: query,
+            schema: { $ref: '#/components/schemas/PaymentKind' },
+          }
+        - {
+            name: method,
+            in: query,
+            schema: { $ref: '#/components/schemas/PaymentMethod' },
+          }
+        - {
+            name: currency,
+            in: query,
+            schema: { $ref: '#/components/schemas/Currency' },
+          }
+        - { name: underReview, in: query, schema: { type: boolean } }
+        - {
+            name: from,
+            in: query,
+            schema: { $ref: '#/components/schemas/Date' },
+          }
+        - { name: to, in: query, schema: { $ref: '#/components/schemas/Date' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffPayment' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: recordCashPayment
+      summary: Record a cash donation or membership
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashPaymentRequest'
+      responses:
+        '201':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/tasks:
+    get:
+      operationId: countPaymentTasks
+      summary: Count the payments that wait for staff
+      security: [adminSession: []]
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [reviewCount, waitingTransferCount, hasPaymentMethod]
+                properties:
+                  reviewCount: { type: integer }
+                  waitingTransferCount: { type: integer }
+                  hasPaymentMethod: { type: boolean }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/totals:
+    get:
+      operationId: getLedgerTotals
+      summary: Sum the payments and refunds between two inclusive dates
+      security: [adminSession: []]
+      parameters:
+        - {
+            name: from,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Date' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/Date' },
+          }
+      responses:
+        '200':
+          description: The totals.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LedgerTotals'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/export:
+    get:
+      operationId: exportPayments
+      summary: Download the payments and refunds between two inclusive dates
+      security: [adminSession: []]
+      parameters:
+        - {
+            name: from,
+            in: query,
+            schema: { $ref: '#/components/schemas/Date' },
+          }
+        - { name: to, in: query, schema: { $ref: '#/components/schemas/Date' } }
+        - {
+            name: language,
+            in: query,
+            schema: { $ref: '#/components/schemas/Language' },
+          }
+      responses:
+        '200':
+          description: One row for each payment and each refund. French uses semicolons and decimal commas.
+          content:
+            text/csv:
+              schema: { type: string }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}:
+    get:
+      operationId: getStaffPayment
+      summary: Read a payment with its history
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/receipt:
+    get:
+      operationId: getStaffPaymentReceipt
+      summary: Download a receipt
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The receipt, in the payer's language.
+          content:
+            application/pdf:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/receive:
+    post:
+      operationId: receiveTransfer
+      summary: Mark a pending or cancelled transfer as received
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [date, amountMinor]
+              properties:
+                date:
+                  $ref: '#/components/schemas/Date'
+                amountMinor:
+                  $ref: '#/components/schemas/StaffAmountMinor'
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/cancel:
+    post:
+      operationId: cancelTransfer
+      summary: Cancel a transfer that never arrived
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/refund:
+    post:
+      operationId: refundPayment
+      summary: Refund all that is left of a payment
+      description: >-
+        A card or wallet payment is refunded through the provider. `date`, today by default, is when staff returned a transfer or cash.
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                date:
+                  $ref: '#/components/schemas/Date'
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/review:
+    post:
+      operationId: resolvePaymentReview
+      summary: Close a review, with or without granting the membership
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [resolution]
+              properties:
+                resolution: { type: string, enum: [grant, dismiss] }
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/payments/{id}/erase-payer:
+    post:
+      operationId: eraseGuestPayer
+      summary: Erase a payer who has no account
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The payment, with its history.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffPaymentDetails'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/transfer-accounts:
+    get:
+      operationId: listStaffTransferAccounts
+      summary: List transfer accounts
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items:
+                        { $ref: '#/components/schemas/StaffTransferAccount' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTransferAccount
+      summary: Create a transfer account
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/TransferAccountFields'
+                - {
+                    type: object,
+                    required:
+                      [
+                        currency,
+                        kind,
+                        institutionName,
+                        holderName,
+                        accountNumber,
+                      ],
+                  }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTransferAccount'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/transfer-accounts/{id}:
+    get:
+      operationId: getStaffTransferAccount
+      summary: Read a transfer account
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTransferAccount'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateTransferAccount
+      summary: Change a transfer account
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/TransferAccountFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTransferAccount'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTransferAccount
+      summary: Delete a transfer account
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/expenses:
+    get:
+      operationId: listStaffExpenses
+      summary: List expenses
+      security: [adminSession: []]
+      parameters:
+        - {
+            name: q,
+            in: query,
+            allowReserved: true,
+            schema: { type: string, maxLength: 200 },
+          }
+        - {
+            name: projectId,
+            in: query,
+            schema: { $ref: '#/components/schemas/Id' },
+          }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    {
+                      type: array,
+                      items: { $ref: '#/components/schemas/StaffExpense' },
+                    }
+                  nextCursor:
+                    $ref: '#/components/schemas/NextCursor'
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createExpense
+      summary: Create an expense
+      security: [adminSession: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/ExpenseFields'
+                - {
+                    type: object,
+                    required: [date, category, label, amountMinor, currency],
+                  }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffExpense'
+        default:
+          $ref: '#/components/responses/Error'
+  /staff/expenses/{id}:
+    get:
+      operationId: getStaffExpense
+      summary: Read an expense
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffExpense'
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateExpense
+      summary: Change an expense
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/components/schemas/ExpenseFields'
+                - {
+                    type: object,
+                    required: [version],
+                    properties:
+                      { version: { $ref: '#/components/schemas/Version' } },
+                  }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffExpense'
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteExpense
+      summary: Delete an expense
+      security: [adminSession: []]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          $ref: '#/components/responses/NoContent'
+        default:
+          $ref: '#/components/responses/Error'
+
 components:
   securitySchemes:
     userSession:
@@ -2761,6 +3425,7 @@ components:
           createdAt,
           paidAt,
           receiptNumber,
+          transferReference,
           payerName,
           payerEmail,
           underReview,
@@ -2795,6 +3460,12 @@ components:
             type: string,
             nullable: true,
             description: Present when the receipt can be downloaded.,
+          }
+        transferReference:
+          {
+            type: string,
+            nullable: true,
+            description: What the payer quotes with a transfer.,
           }
         payerName:
           $ref: '#/components/schemas/NullableString'
@@ -3752,3 +4423,270 @@ components:
             id:
               $ref: '#/components/schemas/Id'
             durationMonths: { type: integer }
+
+    StaffAmountMinor: { type: integer, minimum: 1, maximum: 10000000000 }
+    TransferAccountKind: { type: string, enum: [bank, mobileMoney] }
+    TransferAccount:
+      type: object
+      required: [id, kind, institutionName, holderName, accountNumber, bic]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        kind:
+          $ref: '#/components/schemas/TransferAccountKind'
+        institutionName: { type: string }
+        holderName: { type: string }
+        accountNumber: { type: string }
+        bic:
+          $ref: '#/components/schemas/NullableString'
+    TransferAccountFields:
+      type: object
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        kind:
+          $ref: '#/components/schemas/TransferAccountKind'
+        institutionName: { type: string, maxLength: 120 }
+        holderName: { type: string, maxLength: 120 }
+        accountNumber: { type: string, maxLength: 60 }
+        bic: { type: string, nullable: true, maxLength: 20 }
+    StaffTransferAccount:
+      allOf:
+        - $ref: '#/components/schemas/TransferAccount'
+        - {
+            type: object,
+            required: [currency, version],
+            properties:
+              {
+                currency: { $ref: '#/components/schemas/Currency' },
+                version: { $ref: '#/components/schemas/Version' },
+              },
+          }
+    Transfer:
+      allOf:
+        - $ref: '#/components/schemas/Payment'
+        - type: object
+          required: [senderPhone, transactionId, accounts]
+          properties:
+            senderPhone:
+              $ref: '#/components/schemas/NullableString'
+            transactionId:
+              $ref: '#/components/schemas/NullableString'
+            accounts:
+              {
+                type: array,
+                items: { $ref: '#/components/schemas/TransferAccount' },
+              }
+    StaffPayment:
+      allOf:
+        - $ref: '#/components/schemas/Payment'
+        - type: object
+          required:
+            [
+              userId,
+              anonymized,
+              requestedMinor,
+              reviewReason,
+              providerRef,
+              senderPhone,
+              transactionId,
+            ]
+          properties:
+            userId:
+              $ref: '#/components/schemas/NullableId'
+            anonymized: { type: boolean }
+            requestedMinor:
+              {
+                type: integer,
+                nullable: true,
+                description: The amount asked for when another arrived.,
+              }
+            reviewReason:
+              $ref: '#/components/schemas/NullableString'
+            providerRef:
+              $ref: '#/components/schemas/NullableString'
+            senderPhone:
+              $ref: '#/components/schemas/NullableString'
+            transactionId:
+              $ref: '#/components/schemas/NullableString'
+    StaffPaymentDetails:
+      allOf:
+        - $ref: '#/components/schemas/StaffPayment'
+        - {
+            type: object,
+            required: [events],
+            properties:
+              {
+                events:
+                  {
+                    type: array,
+                    items: { $ref: '#/components/schemas/PaymentEvent' },
+                  },
+              },
+          }
+    PaymentEvent:
+      type: object
+      required:
+        [
+          id,
+          type,
+          source,
+          amountMinor,
+          reviewReason,
+          occurredAt,
+          recordedAt,
+          staffUserName,
+        ]
+      properties:
+        id: { type: integer }
+        type:
+          {
+            type: string,
+            enum:
+              [
+                failed,
+                paid,
+                refund_requested,
+                refunded,
+                review_required,
+                membership_granted,
+                review_resolved,
+              ],
+          }
+        source: { type: string, enum: [webhook, reconciliation, staff, payer] }
+        amountMinor: { type: integer, nullable: true }
+        reviewReason:
+          $ref: '#/components/schemas/NullableString'
+        occurredAt:
+          $ref: '#/components/schemas/Timestamp'
+        recordedAt:
+          $ref: '#/components/schemas/Timestamp'
+        staffUserName:
+          $ref: '#/components/schemas/NullableString'
+    CashPaymentRequest:
+      type: object
+      description: >-
+        The payer is `userId`, or else `payerName` and an optional `payerEmail`, which
+        for a membership create an account. A membership's `amountMinor` defaults to the plan's price.
+      required: [idempotencyKey, kind, currency, date]
+      properties:
+        idempotencyKey: { type: string, minLength: 1, maxLength: 255 }
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        currency:
+          $ref: '#/components/schemas/Currency'
+        date:
+          $ref: '#/components/schemas/Date'
+        amountMinor:
+          $ref: '#/components/schemas/StaffAmountMinor'
+        projectId:
+          $ref: '#/components/schemas/NullableId'
+        planId:
+          $ref: '#/components/schemas/Id'
+        anonymous: { type: boolean, default: true }
+        userId:
+          $ref: '#/components/schemas/NullableId'
+        payerName: { type: string, nullable: true, maxLength: 120 }
+        payerEmail: { type: string, nullable: true, maxLength: 320 }
+        language: { type: string, enum: [en, fr], default: fr }
+    LedgerTotal:
+      type: object
+      required: [currency, receivedMinor, refundedMinor, netMinor, paymentCount]
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        kind:
+          $ref: '#/components/schemas/PaymentKind'
+        method:
+          $ref: '#/components/schemas/PaymentMethod'
+        projectId:
+          $ref: '#/components/schemas/NullableId'
+        projectTitle:
+          $ref: '#/components/schemas/NullableString'
+        receivedMinor: { type: integer }
+        refundedMinor: { type: integer }
+        netMinor: { type: integer }
+        paymentCount: { type: integer }
+    LedgerTotals:
+      type: object
+      required: [byCurrency, byKind, byMethod, byProject]
+      properties:
+        byCurrency:
+          { type: array, items: { $ref: '#/components/schemas/LedgerTotal' } }
+        byKind:
+          { type: array, items: { $ref: '#/components/schemas/LedgerTotal' } }
+        byMethod:
+          { type: array, items: { $ref: '#/components/schemas/LedgerTotal' } }
+        byProject:
+          {
+            type: array,
+            description: Donations only.,
+            items: { $ref: '#/components/schemas/LedgerTotal' },
+          }
+    ExpenseCategory:
+      type: string
+      enum:
+        [works, equipment, supplies, people, transport, administration, other]
+    ExpenseFields:
+      type: object
+      properties:
+        projectId:
+          {
+            type: string,
+            format: uuid,
+            nullable: true,
+            description: Null for the general fund.,
+          }
+        date:
+          $ref: '#/components/schemas/Date'
+        category:
+          $ref: '#/components/schemas/ExpenseCategory'
+        label: { type: string, maxLength: 200 }
+        amountMinor:
+          $ref: '#/components/schemas/StaffAmountMinor'
+        currency:
+          $ref: '#/components/schemas/Currency'
+    Expense:
+      allOf:
+        - $ref: '#/components/schemas/ExpenseFields'
+        - {
+            type: object,
+            required:
+              [id, projectId, date, category, label, amountMinor, currency],
+            properties: { id: { $ref: '#/components/schemas/Id' } },
+          }
+    StaffExpense:
+      allOf:
+        - $ref: '#/components/schemas/Expense'
+        - {
+            type: object,
+            required: [version],
+            properties:
+              {
+                version: { $ref: '#/components/schemas/Version' },
+                projectTitle: { $ref: '#/components/schemas/NullableString' },
+              },
+          }
+    Spending:
+      type: object
+      required: [currency, raisedMinor, spentMinor, remainingMinor, categories]
+      properties:
+        currency:
+          $ref: '#/components/schemas/Currency'
+        raisedMinor: { type: integer }
+        spentMinor: { type: integer }
+        remainingMinor:
+          {
+            type: integer,
+            description: Negative when more was spent than raised.,
+          }
+        categories:
+          type: array
+          description: Largest first. The amounts add up to `spentMinor`.
+          items:
+            type: object
+            required: [category, amountMinor]
+            properties:
+              category:
+                $ref: '#/components/schemas/ExpenseCategory'
+              amountMinor: { type: integer }
