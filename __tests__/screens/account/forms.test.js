@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   expectText,
@@ -36,6 +37,18 @@ test('invalid fields get their errors and nothing is sent', async () => {
   await expectText('Enter a valid e-mail address.');
   await expectText('Use at least 10 characters.');
   expect(server.getRequests('POST /auth/register')).toEqual([]);
+});
+
+test('the first invalid field takes focus', async () => {
+  await openAsVisitor('CreateAccount');
+  await fillFields({ 'Full name': 'Fatou Ba' });
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+
+  await pressButton('Create my account');
+
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+  expect(focus.mock.contexts[0].props['aria-label']).toBe('E-mail');
 });
 
 test('a refusal that names no field shows above the button, and the values stay', async () => {

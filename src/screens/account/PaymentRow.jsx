@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+
+// Below this width, at normal text size, the icon would squeeze the text.
+const MIN_WIDTH_WITH_ICON = 360;
+const KIND_ICONS = { donation: 'heart', membership: 'credit-card' };
 
 /** The plan, the project or the general fund. An unpublished project has no title. */
 export const getPaymentPurpose = (payment, t) => {
@@ -28,14 +32,14 @@ export const PaymentRow = ({
   const navigation = useNavigation();
   const { formatMoney, formatShortDate } = useFormatters();
   const { kind, status, amountMinor, refundedMinor, currency } = payment;
+  const { width, fontScale } = useWindowDimensions();
   const amount = formatMoney(amountMinor, currency, { exact: true });
-  const subtitle = [details, formatShortDate(payment.createdAt)]
-    .filter(Boolean)
-    .join(' · ');
+  const date = formatShortDate(payment.createdAt).replace(/ /g, '\u00A0');
+  const subtitle = [details, date].filter(Boolean).join(' · ');
 
   return (
     <ListRow
-      icon={kind === 'membership' ? 'credit-card' : 'heart'}
+      icon={width / fontScale >= MIN_WIDTH_WITH_ICON && KIND_ICONS[kind]}
       title={title}
       subtitle={subtitle}
       label={[title, subtitle, amount, t(`common:statuses.${status}`)].join(

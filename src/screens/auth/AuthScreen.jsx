@@ -9,6 +9,8 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
+import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme';
 
 /** The layout of the sign-in forms. The submit button is pinned while the keyboard is open. */
@@ -23,6 +25,8 @@ export const AuthScreen = ({
 }) => {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isShortScreen = useIsShortScreen();
+  const isOffline = useIsOffline();
   const submitButton = <SubmitButton label={submitLabel} />;
 
   return (
@@ -37,8 +41,13 @@ export const AuthScreen = ({
         <View
           style={[styles.content, { paddingTop: insets.top + sizes.header }]}
         >
-          <View style={styles.introduction}>
-            <Logo size={72} style={styles.logo} />
+          <View
+            style={[
+              styles.introduction,
+              (isOffline || !isShortScreen) && styles.belowBanner,
+            ]}
+          >
+            {!isShortScreen && <Logo size={72} />}
             <AppText
               role="heading"
               variant="display"
@@ -68,6 +77,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.sm,
   },
-  // The margin leaves room for the Offline banner, which floats below the header.
-  logo: { marginTop: spacing.xxxl, marginBottom: spacing.xs },
+  // The Offline banner floats below the header.
+  belowBanner: { marginTop: spacing.xxxl + spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,11 +9,30 @@ import { FormField } from '../../components/FormField';
 import { useConfig } from '../../hooks/useConfig';
 import { spacing } from '../../theme';
 
-/** A FormField whose return key focuses `nextRef`, or submits the form when there is none. */
-export const ChainedField = ({ nextRef, ...fieldProps }) => {
-  const { submitForm } = useFormikContext();
+/**
+ * A FormField whose return key focuses `nextRef`, or submits the form when there is none.
+ * After a refused submission the first invalid field takes focus, which scrolls it into view.
+ */
+export const ChainedField = ({ ref, nextRef, ...fieldProps }) => {
+  const { submitForm, submitCount, isSubmitting, errors } = useFormikContext();
+  const inputRef = useRef(null);
+  const handledSubmitCountRef = useRef(submitCount);
+  const hasFirstError = Object.keys(errors)[0] === fieldProps.name;
+
+  useImperativeHandle(ref, () => inputRef.current);
+
+  useEffect(() => {
+    if (!isSubmitting && submitCount !== handledSubmitCountRef.current) {
+      handledSubmitCountRef.current = submitCount;
+      if (hasFirstError) {
+        inputRef.current.focus();
+      }
+    }
+  }, [isSubmitting, submitCount, hasFirstError]);
+
   return (
     <FormField
+      ref={inputRef}
       returnKeyType={nextRef ? 'next' : 'done'}
       submitBehavior={nextRef ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={nextRef ? () => nextRef.current.focus() : submitForm}

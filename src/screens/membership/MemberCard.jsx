@@ -8,6 +8,7 @@ import { GradientBlock } from '../../components/GradientBlock';
 import { Logo } from '../../components/Logo';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { CardQrCode } from './CardQrCode';
 import { MemberIdentity } from './MemberIdentity';
@@ -26,11 +27,12 @@ const CardDate = ({ label, date, align }) => (
 
 export const MemberCard = ({ card, status }) => {
   const { t } = useTranslation('accounts');
+  const isShortScreen = useIsShortScreen();
   useBrightScreen();
 
   return (
     <Card padded={false} style={styles.card}>
-      <GradientBlock style={styles.top}>
+      <GradientBlock style={[styles.top, isShortScreen && styles.compactTop]}>
         <View style={styles.brandRow}>
           <View style={styles.logoTile}>
             <Logo size={26} />
@@ -41,7 +43,7 @@ export const MemberCard = ({ card, status }) => {
           <StatusBadge status={status} style={styles.badge} />
         </View>
         <MemberIdentity
-          large
+          large={!isShortScreen}
           fullName={card.fullName}
           memberNumber={card.memberNumber}
         />
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { margin: spacing.sm, borderRadius: radii.sheet, ...shadows.floating },
   top: { gap: spacing.xl, borderRadius: 0 },
+  compactTop: { gap: spacing.md, padding: spacing.lg },
   brandRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   logoTile: {
     padding: spacing.xs,

@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CoverImage } from '../../components/CoverImage';
 import { Icon } from '../../components/Icon';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
 const BENEFITS = ['support', 'card', 'reminder'];
-// On a shorter screen the cover would push every plan out of view.
-const MIN_HEIGHT_WITH_COVER = 700;
 
 export const MembershipBenefits = ({ isRenewal }) => {
   const { t } = useTranslation('accounts');
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Card padded={false}>
-      {height >= MIN_HEIGHT_WITH_COVER && (
-        <CoverImage domain="culture" style={styles.cover} />
-      )}
+      {!isShortScreen && <CoverImage domain="culture" style={styles.cover} />}
       <View style={styles.body}>
         <AppText role="heading" variant="title">
           {t(isRenewal ? 'membership.renewTitle' : 'membership.joinTitle')}
