@@ -6,7 +6,12 @@ const defineText = (fontSize, lineHeight, fontWeight) => ({
   fontWeight,
 });
 
-const inputDefaults = { variant: 'outlined', fullWidth: true, margin: 'dense' };
+const inputDefaults = {
+  variant: 'outlined',
+  fullWidth: true,
+  margin: 'dense',
+  size: 'small',
+};
 
 export const theme = {
   palette: {
@@ -37,6 +42,8 @@ export const theme = {
   components: {
     MuiCssBaseline: {
       styleOverrides: {
+        // Keeps a focused field clear of the app bar and the pinned save button.
+        html: { scrollPaddingBlock: '80px 104px' },
         '.Mui-focusVisible.MuiButtonBase-root': {
           outline: `2px solid ${colors.primaryBright}`,
           outlineOffset: -2,
@@ -73,8 +80,13 @@ export const theme = {
     MuiOutlinedInput: {
       styleOverrides: {
         // iOS zooms into a focused field whose text is below 16 px.
-        root: { backgroundColor: colors.surface, fontSize: '1rem' },
-        input: { minHeight: '1.95em' },
+        root: {
+          minHeight: 48,
+          backgroundColor: colors.surface,
+          fontSize: '1rem',
+          '&.MuiInputBase-multiline': { paddingBlock: 12 },
+        },
+        input: { '&.Mui-disabled': { WebkitTextFillColor: colors.textMuted } },
         notchedOutline: { borderColor: colors.inputBorder },
       },
     },
@@ -85,6 +97,14 @@ export const theme = {
           '&.MuiInputLabel-sizeSmall:not(.MuiInputLabel-shrink)': { top: 4 },
         },
       },
+    },
+    MuiFormLabel: {
+      styleOverrides: {
+        root: { '&.Mui-disabled': { color: colors.textMuted } },
+      },
+    },
+    MuiFormHelperText: {
+      styleOverrides: { root: { lineHeight: 1.4, marginBottom: 4 } },
     },
     MuiTableCell: {
       styleOverrides: {

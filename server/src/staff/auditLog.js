@@ -27,12 +27,23 @@ export function listChangedFields(row, fields) {
   );
 }
 
+// Titles are read at display time, and only from tables without users' data.
+const RESOURCE_TITLE_SQL = `CASE resource_type
+  WHEN 'project' THEN (SELECT title FROM projects WHERE id = resource_id::uuid)
+  WHEN 'projectUpdate' THEN (SELECT title FROM project_updates WHERE id = resource_id::uuid)
+  WHEN 'newsItem' THEN (SELECT title FROM news_items WHERE id = resource_id::uuid)
+  WHEN 'report' THEN (SELECT title FROM reports WHERE id = resource_id::uuid)
+  WHEN 'page' THEN (SELECT title FROM pages WHERE id = resource_id::uuid)
+  WHEN 'staffUser' THEN (SELECT email FROM staff_users WHERE id = resource_id::uuid)
+END AS resource_title`;
+
 export function listAuditEvents(database, { staffUserId, cursor, limit }) {
   const query = database('audit_events')
     .join('staff_users', 'staff_users.id', 'audit_events.staff_user_id')
     .where(staffUserId ? { staffUserId } : {})
     .select(
       'audit_events.*',
+      database.raw(RESOURCE_TITLE_SQL),
       database.raw('coalesce(full_name, email) AS staff_user_name'),
     );
   return fetchPage(query, {

@@ -27,6 +27,7 @@ const Row = ({
     action,
     resourceType,
     resourceId,
+    resourceTitle,
     changedFields,
     createdAt,
   },
@@ -35,13 +36,14 @@ const Row = ({
   const { formatDateTime } = useFormatters();
   const translateName = (keyPrefix, name) =>
     translate(`${keyPrefix}.${name}`, { _: name });
+  const event = `${translateName('audit.resourceTypes', resourceType)} · ${translateName('audit.actions', action)}`;
   const path =
     resourceId && action !== 'delete' && PATH_BY_RESOURCE_TYPE[resourceType];
   return (
     <ListRow
       to={path && `${path}/${resourceId}`}
       leading={<PersonAvatar name={staffUserName} />}
-      title={`${translateName('audit.resourceTypes', resourceType)} · ${translateName('audit.actions', action)}`}
+      title={resourceTitle ? `${event} · ${resourceTitle}` : event}
       subtitle={`${staffUserName} · ${formatDateTime(createdAt)}`}
     >
       {changedFields.length > 0 && (
@@ -49,7 +51,8 @@ const Row = ({
           {changedFields.map(name => translateName('fields', name)).join(', ')}
         </Typography>
       )}
-      {resourceId && (
+
+      {resourceId && !path && (
         <Typography variant="caption" color="textSecondary">
           {resourceId}
         </Typography>

@@ -1,4 +1,12 @@
-import { Alert, Box, Button, Card, Stack, Typography } from '@mui/material';
+import {
+  Alert,
+  Box,
+  Button,
+  Card,
+  CssBaseline,
+  Stack,
+  Typography,
+} from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -43,9 +51,9 @@ const CodeInput = () => (
   />
 );
 
-export const SignInPage = () => {
+/** `login(credentials)` starts the session. `notice` is a translation key. */
+export const SignInView = ({ login, notice }) => {
   const translate = useTranslate();
-  const login = useLogin();
   const [step, setStep] = useState({ name: 'credentials' });
 
   async function submitCredentials(body) {
@@ -74,11 +82,13 @@ export const SignInPage = () => {
       sx={{
         ...gradientStyle,
         minHeight: '100dvh',
+        flexShrink: 0,
         p: 2,
         alignItems: 'center',
         justifyContent: 'center',
       }}
     >
+      <CssBaseline />
       <Brand />
       <Card
         sx={{
@@ -94,6 +104,11 @@ export const SignInPage = () => {
         <Typography color="textSecondary" sx={{ mt: 1, mb: 2 }}>
           {translate(`signIn.${step.name}Hint`)}
         </Typography>
+        {notice && (
+          <Alert severity="info" sx={{ mb: 2 }}>
+            {translate(notice)}
+          </Alert>
+        )}
         {step.enrolment && <TotpEnrolment {...step.enrolment} />}
         <Form
           resource="signIn"
@@ -130,3 +145,5 @@ export const SignInPage = () => {
     </Stack>
   );
 };
+
+export const SignInPage = () => <SignInView login={useLogin()} />;

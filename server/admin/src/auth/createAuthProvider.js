@@ -1,4 +1,5 @@
 import { requestApi } from '../api/requestApi.js';
+import { setSessionExpired } from './sessionExpiry.js';
 
 /** `adminOnlyNames` lists the resource names and route paths that editors cannot open. */
 export function createAuthProvider(adminOnlyNames) {
@@ -19,8 +20,13 @@ export function createAuthProvider(adminOnlyNames) {
     },
     async logout() {
       if (identity) {
-        await requestApi('auth/logout', { method: 'POST' });
+        await requestApi('auth/logout', { method: 'POST' }).catch(error => {
+          if (error.status !== 401) {
+            throw error;
+          }
+        });
         identity = null;
+        setSessionExpired(false);
       }
     },
     async checkAuth() {
@@ -29,10 +35,10 @@ export function createAuthProvider(adminOnlyNames) {
         throw error.status === 401 ? { message: false } : error;
       });
     },
+    // Rejecting would leave the page and lose its unsaved form.
     async checkError(error) {
-      if (error?.status === 401) {
-        identity = null;
-        throw error;
+      if (error?.status === 401 && identity) {
+        setSessionExpired(true);
       }
     },
     async canAccess({ resource }) {

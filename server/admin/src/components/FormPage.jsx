@@ -25,7 +25,7 @@ const PageSaveButton = ({ label }) => {
       disabled={isUploading}
       label={label}
       icon={<Check size={18} />}
-      sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140 }}
+      sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140, gap: 1 }}
     />
   );
 };

@@ -93,18 +93,24 @@ export const Section = ({ title, hint, actions, children, sx }) => {
   );
 };
 
+const columnStyle = {
+  display: 'grid',
+  gap: 2,
+  gridTemplateColumns: 'minmax(0, 1fr)',
+};
+
 /** A main column, and an `aside` that moves below it on a narrow screen. */
-export const Columns = ({ aside, children }) => (
+export const Columns = ({ aside, align = 'start', children }) => (
   <Box
     sx={{
       display: 'grid',
       gap: 2,
-      alignItems: 'start',
+      alignItems: align,
       gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 340px' },
     }}
   >
-    <Stack spacing={2}>{children}</Stack>
-    <Stack spacing={2}>{aside}</Stack>
+    <Box sx={columnStyle}>{children}</Box>
+    <Box sx={columnStyle}>{aside}</Box>
   </Box>
 );
 

@@ -57,6 +57,7 @@ export const DashboardPage = () => {
             </AutoGrid>
             {donationsByMonth ? (
               <Columns
+                align="stretch"
                 aside={<MembersCard counts={memberCounts} canOpenMembers />}
               >
                 <DonationsCard months={donationsByMonth} />

@@ -53,7 +53,7 @@ export const DonationsCard = ({ months }) => {
         })}
       </Typography>
       {donationCount > 0 && (
-        <Box sx={{ height: 260, mt: 2 }}>
+        <Box sx={{ height: 220, mt: 2 }}>
           <Suspense fallback={<Skeleton variant="rounded" height="100%" />}>
             <DonationsChart months={months} currency={currency} />
           </Suspense>

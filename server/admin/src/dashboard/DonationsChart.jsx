@@ -29,6 +29,7 @@ export default function DonationsChart({ months, currency }) {
   const formatTick = amountMinor =>
     formatNumber(Number(formatDecimal(amountMinor, currency)), {
       notation: 'compact',
+      maximumSignificantDigits: 3,
     });
   return (
     <ResponsiveContainer>
@@ -45,7 +46,7 @@ export default function DonationsChart({ months, currency }) {
         />
         <YAxis
           {...axisProps}
-          width={44}
+          width={48}
           allowDecimals={false}
           tickFormatter={formatTick}
         />

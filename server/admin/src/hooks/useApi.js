@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
 import { requestApi } from '../api/requestApi.js';
 
-/** Returns `requestApi`, leading to the sign-in page when the session has ended. */
+/** Returns `requestApi`, reporting an ended session to the auth provider. */
 export function useRequestApi() {
   const logoutIfAccessDenied = useLogoutIfAccessDenied();
   return useCallback(

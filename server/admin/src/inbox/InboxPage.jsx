@@ -67,7 +67,7 @@ export const InboxPage = () => {
             xs: id && 'calc(100dvh - 140px)',
             lg: 'calc(100dvh - 116px)',
           },
-          minHeight: 420,
+          minHeight: id && 420,
           gridTemplateRows: 'minmax(0, 1fr)',
           gridTemplateColumns: {
             xs: 'minmax(0, 1fr)',

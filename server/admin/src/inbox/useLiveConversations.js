@@ -1,11 +1,16 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { io } from 'socket.io-client';
+import { useIsSessionExpired } from '../auth/sessionExpiry.js';
 
 /** Refreshes the inbox and its badge when a conversation changes, and after a reconnection. */
 export function useLiveConversations() {
   const queryClient = useQueryClient();
+  const isSessionExpired = useIsSessionExpired();
   useEffect(() => {
+    if (isSessionExpired) {
+      return undefined;
+    }
     const refresh = () =>
       queryClient.invalidateQueries({
         predicate: ({ queryKey: [path] }) =>
@@ -16,5 +21,5 @@ export function useLiveConversations() {
     return () => {
       socket.disconnect();
     };
-  }, [queryClient]);
+  }, [queryClient, isSessionExpired]);
 }

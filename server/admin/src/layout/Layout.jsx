@@ -12,6 +12,7 @@ import { useTranslate } from 'react-admin';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Menu as MenuIcon } from 'react-feather';
 import { useLocation } from 'react-router-dom';
+import { SessionExpiredDialog } from '../auth/SessionExpiredDialog.jsx';
 import { Brand } from '../components/Brand.jsx';
 import { LoadingState } from '../components/StateView.jsx';
 import { useLiveConversations } from '../inbox/useLiveConversations.js';
@@ -36,6 +37,7 @@ export const Layout = ({ children }) => {
   return (
     <Box sx={{ pl: { md: `${SIDEBAR_WIDTH}px` }, '@media print': { pl: 0 } }}>
       <CssBaseline />
+      <SessionExpiredDialog />
       {!isWide && (
         <AppBar
           position="sticky"
