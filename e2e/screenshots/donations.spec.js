@@ -1,3 +1,4 @@
+import { buildConfig } from '../../__tests__/support/donationBuilders';
 import { createDonationPage } from '../support/donationPage';
 import {
   describeInEachLanguage,
@@ -155,6 +156,38 @@ describeInEachLanguage(() => {
     await captureScreenshot('donate-field-errors');
   });
 
+  test('completed project', async ({
+    server,
+    openApp,
+    donation,
+    captureScreenshot,
+  }) => {
+    const { id } = await server.runFixture('createProject', {
+      status: 'completed',
+    });
+    await openApp({ link: `yiriwa://projects/${id}` });
+    await donation.waitForText('project.completed');
+    await captureScreenshot('project-detail-completed');
+  });
+
+  test('no payment method', async ({
+    server,
+    page,
+    openTab,
+    donation,
+    captureScreenshot,
+  }) => {
+    await page.route(`${server.url}/config`, route =>
+      route.fulfill({
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: buildConfig({ methods: { EUR: [], XOF: [] } }),
+      }),
+    );
+    await openTab('donate');
+    await donation.waitForText('blockers.noMethod');
+    await captureScreenshot('donate-no-method');
+  });
+
   test('guest payment', async ({
     server,
     page,
@@ -197,6 +230,11 @@ describeInEachLanguage(() => {
     await captureScreenshot('receipt');
     await scrollToEnd(page);
     await captureScreenshot('receipt-scrolled');
+
+    await server.runFixture('resetServer');
+    await donation.getButton('receipt.seeWall').click();
+    await donation.waitForText('wall.emptyTitle');
+    await captureScreenshot('donation-wall-empty');
   });
 
   test('signed-in donor', async ({

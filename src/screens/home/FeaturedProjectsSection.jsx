@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../theme';
 import { useOpenDonate } from '../donate/useOpenDonate';
@@ -17,7 +18,7 @@ const FeaturedProject = ({ project, width }) => {
   const openDonate = useOpenDonate();
 
   return (
-    <View style={{ width }}>
+    <Card padded={false} style={{ width }}>
       <ProjectCard
         project={project}
         coverHeight={COVER_HEIGHT}
@@ -25,15 +26,16 @@ const FeaturedProject = ({ project, width }) => {
       />
       {project.acceptsDonations && (
         <Button
-          variant="accent"
+          variant="outline"
+          icon="heart"
           size="small"
-          label={t('common:tabs.donate')}
+          label={t('home.donate')}
           accessibilityLabel={t('home.donateTo', { title: project.title })}
           onPress={() => openDonate(project.id)}
           style={styles.donateButton}
         />
       )}
-    </View>
+    </Card>
   );
 };
 
@@ -88,10 +90,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.xs,
   },
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, boxShadow: 'none' },
   donateButton: {
-    position: 'absolute',
-    top: COVER_HEIGHT - 52,
-    right: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.lg,
   },
 });
