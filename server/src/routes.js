@@ -9,6 +9,7 @@ import { registerStaffExpenseRoutes } from './expenses/staffRoutes.js';
 import { registerFlagRoutes } from './flags/routes.js';
 import { registerHealthRoutes } from './health/routes.js';
 import { registerHomeRoutes } from './home/routes.js';
+import { registerStaffLedgerRoutes } from './ledger/staffRoutes.js';
 import { registerStaffMemberRoutes } from './members/staffRoutes.js';
 import { registerMembershipRoutes } from './memberships/routes.js';
 import { registerMessageRoutes } from './messages/routes.js';
@@ -32,6 +33,7 @@ import { registerStaffSettingsRoutes } from './settings/staffRoutes.js';
 import { registerSharingWebRoutes } from './sharing/webRoutes.js';
 import { registerStaffRoutes } from './staff/routes.js';
 import { registerTransferRoutes } from './transfers/routes.js';
+import { registerStaffTransferRoutes } from './transfers/staffRoutes.js';
 
 /** Registers the JSON routes that openapi.yaml describes. */
 export function registerApiRoutes(router, context) {
@@ -63,7 +65,10 @@ export function registerApiRoutes(router, context) {
   registerStaffPageRoutes(router, context);
   registerStaffDonationRoutes(router, context);
   registerStaffMessageRoutes(router, context);
+  // The ledger's literal paths must precede /staff/payments/:id.
+  registerStaffLedgerRoutes(router, context);
   registerStaffPaymentRoutes(router, context);
+  registerStaffTransferRoutes(router, context);
   registerStaffExpenseRoutes(router, context);
   registerStaffMemberRoutes(router, context);
 }

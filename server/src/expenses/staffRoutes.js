@@ -1,1 +1,44 @@
-export function registerStaffExpenseRoutes() {}
+import { keepValue, parseFields } from '../content/parseFields.js';
+import { parseLedgerDate } from '../ledger/dates.js';
+import { registerRecordRoutes } from '../ledger/recordRoutes.js';
+import { buildContainsPattern, parseRequiredText } from '../lib/text.js';
+import { requireProjectId } from '../projects/requireProjectId.js';
+import { fetchExpensePage, selectExpenses } from './repository.js';
+
+async function parseExpense(transaction, context, body) {
+  await requireProjectId(transaction, body.projectId);
+  return parseFields(body, {
+    projectId: keepValue,
+    date: (date, field) => parseLedgerDate(context, date, field),
+    category: keepValue,
+    label: parseRequiredText,
+    amountMinor: keepValue,
+    currency: keepValue,
+  });
+}
+
+function listExpenses(database, { q, projectId, ...pageOptions }) {
+  const query = selectExpenses(database)
+    .leftJoin('projects', 'projects.id', 'expenses.projectId')
+    .select('expenses.version', 'projects.title as projectTitle')
+    .where(projectId ? { projectId } : {});
+  if (q) {
+    query.whereRaw("unaccent(concat_ws(' ', label, title)) ILIKE unaccent(?)", [
+      buildContainsPattern(q.trim()),
+    ]);
+  }
+  return fetchExpensePage(query, pageOptions);
+}
+
+export function registerStaffExpenseRoutes(router, context) {
+  router.get('/staff/expenses', async ({ query }, response) => {
+    response.json(await listExpenses(context.database, query));
+  });
+
+  registerRecordRoutes(router, context, {
+    path: '/staff/expenses',
+    tableName: 'expenses',
+    resourceType: 'expense',
+    parseBody: (transaction, body) => parseExpense(transaction, context, body),
+  });
+}

@@ -4,12 +4,14 @@ const UNPAID_RETENTION_DAYS = 90;
 const PURGE_BATCH_SIZE = 500;
 
 /** Amounts, dates and receipt numbers stay. The caller holds the rows' locks. */
-async function erasePayerDetails(transaction, paymentIds) {
+export async function erasePayerDetails(transaction, paymentIds) {
   await transaction('payments').whereRaw('id = ANY(?)', [paymentIds]).update({
     anonymized: true,
     userId: null,
     payerName: null,
     payerEmail: null,
+    senderPhone: null,
+    transactionId: null,
     // Both hashes derive from personal data and could confirm a guess of it.
     idempotencyKeyHash: null,
     requestHash: null,

@@ -1,6 +1,5 @@
 import { consumeRateLimit } from '../lib/rateLimits.js';
-import { createPaymentError } from './errorCodes.js';
-import { PROVIDER_METHODS } from './methods.js';
+import { PROVIDER_METHODS, requirePaymentProvider } from './methods.js';
 import { describePayment } from './receiptContent.js';
 import { updatePayment } from './repository.js';
 
@@ -11,14 +10,9 @@ const CHECKOUT_RATE_LIMIT = {
 };
 
 async function createCheckout(context, payment) {
-  const { database, config, paymentProvider } = context;
+  const { database, config } = context;
   const { id, amountMinor, currency, method, language } = payment;
-  if (!paymentProvider) {
-    throw createPaymentError(
-      'provider_unavailable',
-      'No payment provider is configured',
-    );
-  }
+  const paymentProvider = requirePaymentProvider(context);
   await consumeRateLimit(database, CHECKOUT_RATE_LIMIT, id);
   const { providerRef, checkoutUrl } =
     await paymentProvider.createCheckoutSession({

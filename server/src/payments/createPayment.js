@@ -1,7 +1,11 @@
 import { createError } from '../lib/errors.js';
 import { consumeRateLimit } from '../lib/rateLimits.js';
-import { hashToken } from '../lib/secrets.js';
-import { createPaymentError } from './errorCodes.js';
+import { insertTransfer } from '../transfers/insertTransfer.js';
+import {
+  buildIdempotencyFields,
+  findReplayedPayment,
+  insertPaymentOnce,
+} from './idempotency.js';
 import { parsePaymentRequest } from './paymentRequests.js';
 import { insertPayment } from './repository.js';
 
@@ -13,23 +17,12 @@ export const PAYMENT_RATE_LIMIT = {
   durationSeconds: 60,
 };
 
-function hashRequest(body) {
-  return hashToken(JSON.stringify(body, Object.keys(body).sort()));
-}
-
-async function findReplayedPayment(database, idempotency) {
-  const { idempotencyKeyHash, requestHash } = idempotency;
-  const payment = await database('payments')
-    .where({ idempotencyKeyHash })
-    .first();
-  if (payment && payment.requestHash !== requestHash) {
-    throw createPaymentError(
-      'idempotency_key_reused',
-      'Idempotency-Key was already used with another body',
-    );
-  }
-  return payment;
-}
+// Counted per recipient, since each transfer mails an unverified address.
+export const TRANSFER_RATE_LIMIT = {
+  name: 'transfer',
+  points: 10,
+  durationSeconds: 3600,
+};
 
 /** Keeps the account from being deleted until `transaction` ends. */
 async function requireExistingUser(transaction, userId) {
@@ -42,43 +35,41 @@ async function requireExistingUser(transaction, userId) {
   }
 }
 
-async function insertPaymentOnce(transaction, fields) {
-  // Concurrent requests with one key take turns, and the later ones replay.
-  await transaction.raw(
-    'SELECT pg_advisory_xact_lock(hashtextextended(?, 0))',
-    [fields.idempotencyKeyHash],
-  );
-  if (fields.userId) {
-    await requireExistingUser(transaction, fields.userId);
-  }
-  return (
-    (await findReplayedPayment(transaction, fields)) ??
-    insertPayment(transaction, fields)
-  );
-}
-
 /** Creates a pending payment, or returns the one that the same request created before. */
 export async function createPayment(
   context,
   { user, ipAddress, idempotencyKey, language, body },
 ) {
   const { database, clock } = context;
-  const idempotency = {
-    idempotencyKeyHash: hashToken(`${user?.id ?? 'guest'}:${idempotencyKey}`),
-    requestHash: hashRequest(body),
-  };
+  const idempotency = buildIdempotencyFields(
+    user?.id ?? 'guest',
+    idempotencyKey,
+    body,
+  );
   const replayedPayment = await findReplayedPayment(database, idempotency);
   if (replayedPayment) {
     return replayedPayment;
   }
   const fields = await parsePaymentRequest(context, user, body);
+  const isTransfer = fields.method === 'transfer';
   await consumeRateLimit(database, PAYMENT_RATE_LIMIT, user?.id ?? ipAddress);
-  return database.transaction(transaction =>
-    insertPaymentOnce(transaction, {
+  if (isTransfer) {
+    await consumeRateLimit(
+      database,
+      TRANSFER_RATE_LIMIT,
+      user?.id ?? fields.payerEmail,
+    );
+  }
+  return insertPaymentOnce(database, idempotency, async transaction => {
+    if (user) {
+      await requireExistingUser(transaction, user.id);
+    }
+    const insert = isTransfer ? insertTransfer : insertPayment;
+    return insert(transaction, {
       ...fields,
       ...idempotency,
       language,
       createdAt: clock.now(),
-    }),
-  );
+    });
+  });
 }

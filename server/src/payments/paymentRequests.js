@@ -31,7 +31,7 @@ function requireMaxLength(text, field, maxLength) {
   return text;
 }
 
-function parseDonationAmount(body) {
+export function parseDonationAmount(body) {
   const amountMinor = requireField(body, 'amountMinor');
   const { minAmountMinor, maxAmountMinor } = DONATION_AMOUNTS[body.currency];
   if (amountMinor < minAmountMinor || amountMinor > maxAmountMinor) {
@@ -44,13 +44,15 @@ function parseDonationAmount(body) {
   return amountMinor;
 }
 
+export const buildUserPayer = user => ({
+  userId: user.id,
+  payerName: user.fullName,
+  payerEmail: user.email,
+});
+
 function parsePayer(user, { guestName, guestEmail }) {
   if (user) {
-    return {
-      userId: user.id,
-      payerName: user.fullName,
-      payerEmail: user.email,
-    };
+    return buildUserPayer(user);
   }
   return {
     payerName: requireMaxLength(
@@ -93,7 +95,7 @@ async function parseDonation(database, body) {
   return { amountMinor, donation: { projectId, anonymous, publicMessage } };
 }
 
-async function parseMembership(database, body) {
+export async function parseMembership(database, body) {
   const planId = requireField(body, 'planId');
   const plan = await database('membership_plans').where({ id: planId }).first();
   if (!plan) {

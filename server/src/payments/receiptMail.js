@@ -17,7 +17,14 @@ export async function sendReceiptMail(context, { paymentId }) {
     to: payment.payerEmail,
     language,
     subject: t('mail.subject', { receiptNumber: payment.receiptNumber }),
-    paragraphs: [t(`receipt.thanks.${payment.kind}`), t('mail.attachment')],
+    paragraphs: [
+      t(
+        payment.reviewReason === 'underpaid'
+          ? 'mail.underpaid'
+          : `receipt.thanks.${payment.kind}`,
+      ),
+      t('mail.attachment'),
+    ],
     highlight: amount,
     rows,
     attachments: [await createReceiptFile(context, payment, language)],

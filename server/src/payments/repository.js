@@ -39,7 +39,7 @@ export async function updatePayment(transaction, paymentId, changes) {
   return payment;
 }
 
-/** Appends `{ paymentId, type, source, amountMinor?, reviewReason?, occurredAt? }`. */
+/** Appends `{ paymentId, type, source, amountMinor?, reviewReason?, occurredAt?, staffUserId? }`. */
 export async function recordPaymentEvent(transaction, { clock }, event) {
   const now = clock.now();
   await transaction('payment_events').insert({
@@ -72,13 +72,20 @@ export function findPaymentDetails(database, paymentId) {
   return selectPaymentDetails(database).where('payments.id', paymentId).first();
 }
 
-export function listUserPayments(database, userId, { kind, ...pageOptions }) {
-  const query = selectPaymentDetails(database).where('payments.userId', userId);
-  if (kind) {
-    query.where('payments.kind', kind);
+/** Applies the `kind`, `status`, `method` and `currency` that `filter` holds. */
+export function filterPayments(query, filter) {
+  for (const column of ['kind', 'status', 'method', 'currency']) {
+    if (filter[column]) {
+      query.where(`payments.${column}`, filter[column]);
+    }
   }
-  return fetchPage(query, {
-    ...pageOptions,
+  return query;
+}
+
+export function listUserPayments(database, userId, options) {
+  const query = selectPaymentDetails(database).where('payments.userId', userId);
+  return fetchPage(filterPayments(query, options), {
+    ...options,
     orderBy: { createdAt: 'payments.created_at', id: 'payments.id' },
   });
 }

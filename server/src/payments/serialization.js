@@ -15,6 +15,7 @@ export function serializePayment(payment, language) {
     createdAt: payment.createdAt,
     paidAt: payment.paidAt,
     receiptNumber: payment.receiptNumber,
+    transferReference: payment.transferReference,
     payerName: payment.payerName,
     payerEmail: payment.payerEmail,
     underReview: payment.reviewReason !== null,

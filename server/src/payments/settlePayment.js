@@ -40,6 +40,10 @@ async function storeNextState(transaction, context, change) {
   return updatePayment(transaction, previous.id, {
     ...nextState,
     paidAt,
+    requestedMinor:
+      nextState.amountMinor === previous.amountMinor
+        ? previous.requestedMinor
+        : previous.amountMinor,
     statusChangedAt: now,
     reviewReason: selectReviewReason(previous, nextState),
     receiptNumber: hasJustSucceeded(previous, nextState)
@@ -95,9 +99,10 @@ async function applyMembershipEffects(transaction, context, previous, payment) {
  * @param {number} [settlement.refundedMinor] The sum of all refunds so far.
  *   Defaults to the whole amount when `status` is refunded.
  * @param {Date} [settlement.refundedAt] Defaults to now.
+ * @param {string} [settlement.staffUserId] Who acted, when `source` is staff.
  */
 export async function settlePayment(transaction, context, settlement) {
-  const { paymentId, source } = settlement;
+  const { paymentId, source, staffUserId } = settlement;
   const previous = requireRecord(
     await lockPayment(transaction, paymentId),
     'Payment',
@@ -120,6 +125,7 @@ export async function settlePayment(transaction, context, settlement) {
       ...event,
       paymentId,
       source,
+      staffUserId,
     });
   }
   if (payment.kind === 'donation') {

@@ -1,1 +1,5 @@
-export const transferJobs = {};
+import { sendTransferInstructions } from './instructionsMail.js';
+
+export const transferJobs = {
+  sendTransferInstructions: { run: sendTransferInstructions },
+};

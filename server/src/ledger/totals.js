@@ -1,0 +1,76 @@
+import { shrinkRange } from './dates.js';
+
+const COLUMNS =
+  'project_id, kind, method, currency, received_minor, refunded_minor, payment_count';
+
+// Whole months and days come from ledger_totals, so that only the hours at each
+// end of the range are read entry by entry.
+const TOTALS_QUERY = `
+  SELECT sums.*, projects.title AS project_title
+  FROM (
+    SELECT project_id, kind, method, currency,
+      CAST(sum(received_minor) AS bigint) AS received_minor,
+      CAST(sum(refunded_minor) AS bigint) AS refunded_minor,
+      CAST(sum(payment_count) AS bigint) AS payment_count
+    FROM (
+      SELECT ${COLUMNS} FROM ledger_totals
+      WHERE unit = 'month' AND started_at >= :monthsStart AND started_at < :monthsEnd
+      UNION ALL
+      SELECT ${COLUMNS} FROM ledger_totals
+      WHERE unit = 'day' AND (started_at >= :daysStart AND started_at < :monthsStart
+        OR started_at >= :monthsEnd AND started_at < :daysEnd)
+      UNION ALL
+      SELECT ${COLUMNS} FROM ledger_entries
+      WHERE occurred_at >= :start AND occurred_at < :daysStart
+        OR occurred_at >= :daysEnd AND occurred_at < :end
+    ) parts
+    GROUP BY 1, 2, 3, 4
+  ) sums
+  LEFT JOIN projects ON projects.id = project_id`;
+
+function groupTotals(rows, fields) {
+  const totalByKey = new Map();
+  for (const row of rows) {
+    const group = Object.fromEntries(
+      [...fields, 'currency'].map(field => [field, row[field]]),
+    );
+    const key = JSON.stringify(group);
+    const total = totalByKey.get(key) ?? {
+      ...group,
+      receivedMinor: 0,
+      refundedMinor: 0,
+      netMinor: 0,
+      paymentCount: 0,
+    };
+    total.receivedMinor += row.receivedMinor;
+    total.refundedMinor += row.refundedMinor;
+    total.netMinor += row.receivedMinor - row.refundedMinor;
+    total.paymentCount += row.paymentCount;
+    totalByKey.set(key, total);
+  }
+  return [...totalByKey.values()].sort(
+    (first, second) =>
+      first.currency.localeCompare(second.currency) ||
+      second.netMinor - first.netMinor,
+  );
+}
+
+/** Sums the money that moved in `range`. Currencies are never mixed, and a refund counts on its own date. */
+export async function sumLedger(database, range) {
+  const days = shrinkRange(range, 'day');
+  const months = shrinkRange(days, 'month');
+  const { rows } = await database.raw(TOTALS_QUERY, {
+    ...range,
+    daysStart: days.start,
+    daysEnd: days.end,
+    monthsStart: months.start,
+    monthsEnd: months.end,
+  });
+  const donationRows = rows.filter(row => row.kind === 'donation');
+  return {
+    byCurrency: groupTotals(rows, []),
+    byKind: groupTotals(rows, ['kind']),
+    byMethod: groupTotals(rows, ['method']),
+    byProject: groupTotals(donationRows, ['projectId', 'projectTitle']),
+  };
+}

@@ -1,0 +1,25 @@
+import { parseFields } from '../content/parseFields.js';
+import { registerRecordRoutes } from '../ledger/recordRoutes.js';
+import { fetchPage } from '../lib/pagination.js';
+import { TRANSFER_ACCOUNT_PARSERS } from './accounts.js';
+
+export function registerStaffTransferRoutes(router, context) {
+  router.get('/staff/transfer-accounts', async ({ query }, response) => {
+    response.json(
+      await fetchPage(context.database('transfer_accounts'), {
+        cursor: query.cursor,
+        limit: query.limit,
+        orderBy: { currency: 'currency', createdAt: 'created_at', id: 'id' },
+        direction: 'asc',
+      }),
+    );
+  });
+
+  registerRecordRoutes(router, context, {
+    path: '/staff/transfer-accounts',
+    tableName: 'transfer_accounts',
+    resourceType: 'transferAccount',
+    parseBody: (transaction, body) =>
+      parseFields(body, TRANSFER_ACCOUNT_PARSERS),
+  });
+}
