@@ -27,9 +27,10 @@ export const useAuth = () => {
   const forgetGuestPayments = useForgetGuestPayments();
   const queryClient = useQueryClient();
 
-  // Public lists on the phone, such as the wall, still hold the erased name.
   const forgetErasedData = async () => {
-    await forgetGuestPayments();
+    // The server has erased the data, so a failed local cleanup must not report a failure.
+    await forgetGuestPayments().catch(noop);
+    // Public lists on the phone, such as the wall, still hold the erased name.
     queryClient.invalidateQueries({ refetchType: 'all' });
   };
 

@@ -12,6 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMemberCard, useMembership } from '../../hooks/useMembership';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes, spacing } from '../../theme';
+import { keepOnOneLine } from '../../utils/keepOnOneLine';
 import { MemberIdentity } from '../membership/MemberIdentity';
 import { useCardStatus } from '../membership/useCardStatus';
 
@@ -43,7 +44,7 @@ const MembershipRow = ({ status, endDate, daysRemaining }) => {
   if (status === 'none') {
     return <SummaryRow text={t('summary.invitation')} action={action} />;
   }
-  const date = formatDate(endDate);
+  const date = keepOnOneLine(formatDate(endDate));
   if (status === 'expired') {
     return <SummaryRow text={t('summary.endedOn', { date })} action={action} />;
   }

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { keepOnOneLine } from '../../utils/keepOnOneLine';
 
 // Below this width, at normal text size, the icon would squeeze the text.
 const MIN_WIDTH_WITH_ICON = 360;
@@ -34,7 +35,7 @@ export const PaymentRow = ({
   const { kind, status, amountMinor, refundedMinor, currency } = payment;
   const { width, fontScale } = useWindowDimensions();
   const amount = formatMoney(amountMinor, currency, { exact: true });
-  const date = formatShortDate(payment.createdAt).replace(/ /g, '\u00A0');
+  const date = keepOnOneLine(formatShortDate(payment.createdAt));
   const subtitle = [details, date].filter(Boolean).join(' · ');
 
   return (

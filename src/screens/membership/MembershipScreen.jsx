@@ -74,7 +74,9 @@ export const MembershipScreen = ({ navigation }) => {
           }}
         />
       )}
-      <MembershipBenefits isRenewal={isRenewal} />
+      {(plan || !plansQuery.isError) && (
+        <MembershipBenefits isRenewal={isRenewal} />
+      )}
       <SectionHeader title={t('membership.choosePlan')}>
         <CurrencyControl value={currency} onChange={setCurrency} />
       </SectionHeader>

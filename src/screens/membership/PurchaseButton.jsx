@@ -54,7 +54,7 @@ export const PurchaseButton = ({ plan, isRenewal, onStart }) => {
         visible={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         amountMinor={plan.priceMinor}
-        description={`${plan.name} · ${validity}`}
+        description={plan.name}
         request={{ planId: plan.id, currency: plan.currency }}
         createIntent={paymentDetails =>
           isRenewal
