@@ -14,12 +14,12 @@ import { StateView } from '../../components/StateView';
 import { useScrollProps } from '../../components/useScrollProps';
 import { useMessages } from '../../hooks/useMessages';
 import { usePersistedStore } from '../../hooks/usePersistedStore';
+import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { outboxStore } from '../../stores/outboxStore';
 import { spacing } from '../../theme';
 import { buildThreadRows } from './buildThreadRows';
 import { MessageRow } from './MessageRow';
 import { ThreadSkeleton } from './ThreadSkeleton';
-import { useReadReceipts } from './useReadReceipts';
 
 const NO_MESSAGES = [];
 // A new message scrolls into view only when the reader is already near the end.

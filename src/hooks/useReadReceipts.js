@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useIsForeground } from '../../hooks/useIsForeground';
-import { useIsSocketConnected, useSocket } from '../../hooks/useSocket';
-import { markRepliesRead } from '../../services/messageService';
+import { useIsForeground } from './useIsForeground';
+import { useIsSocketConnected, useSocket } from './useSocket';
+import { markRepliesRead } from '../services/messageService';
 
 /** Marks the team's replies as read while the thread is on screen. */
 export const useReadReceipts = messages => {
