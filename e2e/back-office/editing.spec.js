@@ -169,3 +169,21 @@ test('a long list loads page by page and can be searched', async ({
   await page.getByLabel('Search').fill('Item 26');
   await expect(page.getByRole('listitem')).toHaveCount(1);
 });
+
+test('a goal keeps its figure when its currency changes', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const { id, title } = await server.runFixture('createProject', {
+    goalMinor: 100_000,
+    currency: 'EUR',
+  });
+  await openBackOffice(`/projects/${id}`);
+  await page.getByRole('combobox', { name: 'Currency' }).click();
+  await page.getByRole('option', { name: 'CFA franc' }).click();
+  await clickSave(page);
+  await expect(page.getByRole('link', { name: title })).toContainText(
+    'of 1,000 F CFA',
+  );
+});

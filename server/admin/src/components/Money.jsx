@@ -4,10 +4,11 @@ import {
   FieldTitle,
   InputHelperText,
   required,
+  useEvent,
   useFieldValue,
   useInput,
 } from 'react-admin';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { formatDecimal } from '../../../src/lib/money.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { parseAmount } from '../utils/parseAmount.js';
@@ -31,28 +32,35 @@ export const MoneyInput = ({ source, label, currency: fixedCurrency }) => {
     validate: [required(), validateAmount],
   });
   const hasAmount = typeof field.value === 'number';
-  // Null until the user types, so that a value loaded later still appears.
-  const [typedText, setTypedText] = useState(null);
+  const { defaultValues } = useFormState();
+  const [typed, setTyped] = useState(null);
   const [shownCurrency, setShownCurrency] = useState(currency);
-  const text =
-    typedText ??
-    (hasAmount
-      ? formatDecimal(field.value, shownCurrency).replace(/\.00$/, '')
-      : '');
+  // A value that the form loaded replaces what was typed.
+  const isTyped = typed !== null && typed.value === field.value;
+  const loadedText = hasAmount
+    ? formatDecimal(field.value, shownCurrency).replace(/\.00$/, '')
+    : '';
+  const text = isTyped ? typed.text : loadedText;
 
   function applyText(newText) {
     const { amountMinor, errorCode } = parseAmount(newText, currency);
-    setTypedText(newText);
-    field.onChange(newText.trim() ? (amountMinor ?? errorCode) : null);
+    const value = newText.trim() ? (amountMinor ?? errorCode) : '';
+    setTyped({ text: newText, value });
+    field.onChange(value);
   }
 
-  // The same text is another number of minor units in another currency.
-  useEffect(() => {
-    if (currency !== shownCurrency) {
-      setShownCurrency(currency);
+  // The same text is another number of minor units in another currency. An
+  // amount that was loaded together with its currency is already right.
+  const applyCurrency = useEvent(newCurrency => {
+    if (
+      newCurrency !== shownCurrency &&
+      (isTyped || newCurrency !== defaultValues.currency)
+    ) {
       applyText(text);
     }
+    setShownCurrency(newCurrency);
   });
+  useEffect(() => applyCurrency(currency), [applyCurrency, currency]);
 
   return (
     <TextField
