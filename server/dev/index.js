@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util';
 import { createAdapters } from '../src/adapters.js';
 import { loadConfig, loadDatabaseUrl } from '../src/config.js';
 import { runCommand } from '../src/lib/command.js';
-import { migrateDatabase } from '../src/lib/database.js';
+import { migrateDatabase } from '../src/lib/migrations.js';
 import { startServer, stopOnSignal } from '../src/lifecycle.js';
 import { buildBackOffice } from './backOffice.js';
 import { allowPreviewOrigin } from './crossOrigin.js';

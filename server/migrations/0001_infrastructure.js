@@ -17,6 +17,11 @@ export const up = knex =>
       payload bytea
     );
 
+    CREATE TABLE worker_heartbeats (
+      pool_id text PRIMARY KEY,
+      seen_at timestamptz NOT NULL
+    );
+
     CREATE TABLE yearly_counters (
       name text NOT NULL,
       year integer NOT NULL,
@@ -40,5 +45,5 @@ export const up = knex =>
 
 export const down = knex =>
   knex.raw(
-    'DROP TABLE foundation_settings, yearly_counters, socket_io_attachments, rate_limits',
+    'DROP TABLE foundation_settings, yearly_counters, worker_heartbeats, socket_io_attachments, rate_limits',
   );

@@ -1,4 +1,4 @@
-import { parseCronItems, run } from 'graphile-worker';
+import { parseCronItems } from 'graphile-worker';
 import { accountJobs } from './accounts/jobs.js';
 import { erasureJobs } from './erasure/jobs.js';
 import { maintenanceJobs } from './maintenance/jobs.js';
@@ -8,7 +8,8 @@ import { paymentJobs } from './payments/jobs.js';
 import { transferJobs } from './transfers/jobs.js';
 import { createWorkerLogger } from './lib/jobQueue.js';
 
-const WORKER_CONCURRENCY = 4;
+// A run that fell due while no instance was up is made up within this period.
+const BACKFILL_PERIOD_MS = 12 * 60 * 60 * 1000;
 
 /**
  * Maps each task name to `{ run(context, payload), schedule? }`. `schedule` is
@@ -37,17 +38,13 @@ export function createWorkerOptions(context, pgPool) {
   };
 }
 
-export function startWorker(context, pgPool) {
+export function parseSchedules() {
   const cronItems = Object.entries(JOBS)
     .filter(([, job]) => job.schedule)
     .map(([task, job]) => ({
       task,
       match: job.schedule,
-      options: { jobKey: task },
+      options: { jobKey: task, backfillPeriod: BACKFILL_PERIOD_MS },
     }));
-  return run({
-    ...createWorkerOptions(context, pgPool),
-    concurrency: WORKER_CONCURRENCY,
-    parsedCronItems: parseCronItems(cronItems),
-  });
+  return parseCronItems(cronItems);
 }

@@ -1,28 +1,58 @@
 import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { startWorker } from './jobs.js';
+import { CommandError } from './lib/command.js';
+import { requireMigratedDatabase } from './lib/migrations.js';
 import { attachServer } from './server.js';
+import { startWorker } from './worker.js';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+// Longer than a proxy's idle timeout, so that the proxy never sends a request
+// on a connection that this server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+
+async function requireWritableMediaDirectory({ mediaDirectory }) {
+  try {
+    await mkdir(mediaDirectory, { recursive: true });
+    await access(mediaDirectory, constants.W_OK);
+  } catch (error) {
+    throw new CommandError(
+      `Cannot write to MEDIA_DIRECTORY ${mediaDirectory}: ${error.code}`,
+    );
+  }
+}
+
+async function startListening(httpServer, { host, port }) {
+  await once(httpServer.listen(port, host), 'listening').catch(error => {
+    throw new CommandError(
+      `Cannot listen on HOST ${host} and PORT ${port}: ${error.code}`,
+    );
+  });
+}
 
 /** Serves requests and runs jobs until the returned `stop` is called. */
 export async function startServer({ config, adapters, appOptions }) {
-  const httpServer = createServer();
+  await requireMigratedDatabase(config.databaseUrl);
+  await requireWritableMediaDirectory(config);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
   const { context, listenerPool, close } = await attachServer(httpServer, {
     config,
     adapters,
     appOptions,
   });
-  const worker = await startWorker(context, listenerPool);
-  await once(httpServer.listen(config.port, config.host), 'listening');
+  await startListening(httpServer, config);
+  const worker = startWorker(context, listenerPool);
   context.logger.info({ port: httpServer.address().port }, 'Server listening');
 
-  async function stop() {
-    await worker.stop();
-    await close();
-  }
+  return { context, stop: () => close(worker.stop()) };
+}
 
-  return { context, stop };
+/** Node would print the error's properties, which can hold personal data. */
+export function logUncaughtErrors(logger) {
+  process.on('uncaughtException', error => {
+    logger.fatal({ err: error }, 'Uncaught error');
+    process.exit(1);
+  });
 }
 
 /** Calls `stop` on the first SIGTERM or SIGINT, then exits. */
@@ -31,6 +61,7 @@ export async function stopOnSignal(stop, logger) {
     process.on('SIGTERM', resolve);
     process.on('SIGINT', resolve);
   });
+  logger.info('Server stopping');
   setTimeout(() => {
     logger.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);

@@ -1,6 +1,6 @@
 import { loadDatabaseUrl } from '../config.js';
 import { runCommand } from '../lib/command.js';
-import { migrateDatabase } from '../lib/database.js';
+import { migrateDatabase } from '../lib/migrations.js';
 
 await runCommand(async () => {
   const fileNames = await migrateDatabase(loadDatabaseUrl(process.env));

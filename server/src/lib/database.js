@@ -1,12 +1,10 @@
-import { fileURLToPath } from 'node:url';
-import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import knex from 'knex';
 import pg from 'pg';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
-const CONNECTION_TIMEOUT_MS = 5000;
+import {
+  CONNECTION_TIMEOUT_MS,
+  enforceResponseTimeout,
+  getConnectionOptions,
+} from './connections.js';
 
 // Amounts and counts stay far below 2^53. Calendar dates stay YYYY-MM-DD
 // strings, since a Date would shift with the process's time zone.
@@ -47,15 +45,22 @@ function convertResult(result) {
   return Array.isArray(result) ? result.map(convertRow) : convertRow(result);
 }
 
-/** Creates a knex instance whose rows and identifiers are camelCase in JavaScript. */
-export function createDatabase(databaseUrl) {
+function prepareConnection(client, done) {
+  enforceResponseTimeout(client);
+  done();
+}
+
+/**
+ * Creates a knex instance whose rows and identifiers are camelCase in
+ * JavaScript. Without a `logger`, knex writes its warnings to the console.
+ */
+export function createDatabase(databaseUrl, logger) {
+  const logWarning = logger && (message => logger.warn(String(message)));
   return knex({
     client: 'pg',
-    connection: {
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    },
-    pool: { min: 0, max: 10 },
+    connection: getConnectionOptions(databaseUrl),
+    pool: { min: 0, max: 10, afterCreate: prepareConnection },
+    log: { warn: logWarning, error: logWarning, deprecate: logWarning },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Bound values are personal data and must stay out of error messages.
     compileSqlOnError: false,
@@ -65,29 +70,4 @@ export function createDatabase(databaseUrl) {
   });
 }
 
-/** Creates the plain pg pool that the job queue and the Socket.IO adapter require. */
-export function createListenerPool(databaseUrl, logger) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  const logError = error =>
-    logger.warn({ err: error }, 'Database connection lost');
-  pool.on('error', logError);
-  pool.on('connect', client => client.on('error', logError));
-  return pool;
-}
-
-/** Applies pending migrations and returns their file names. */
-export async function migrateDatabase(databaseUrl) {
-  await migrateJobQueue({ connectionString: databaseUrl });
-  const migrator = knex({ client: 'pg', connection: databaseUrl });
-  try {
-    const [, fileNames] = await migrator.migrate.latest({
-      directory: MIGRATIONS_DIRECTORY,
-    });
-    return fileNames;
-  } finally {
-    await migrator.destroy();
-  }
-}
+export { migrateDatabase } from './migrations.js';

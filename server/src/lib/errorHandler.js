@@ -13,7 +13,7 @@ const FIELD_CODE_BY_KEYWORD = {
 // cannot store, such as a NUL character or the year 0000.
 const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/;
 const CONNECTION_CODE_PATTERN =
-  /^(08...|53300|57P0.|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|25P03|53300|57P0.|ECONNREFUSED|EHOSTUNREACH|ENETUNREACH|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
 // pg reports a lost connection with these messages and no code.
 const CONNECTION_MESSAGE_PATTERN =
   /Connection terminated|not queryable|timeout expired/;

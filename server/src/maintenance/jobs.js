@@ -1,6 +1,7 @@
 import { purgeIdleSessions } from '../accounts/sessions.js';
 import { purgeExpiredRateLimits } from '../lib/rateLimits.js';
 import { purgeExpiredStaffSessions } from '../staff/sessions.js';
+import { purgeOrphanedMedia } from './orphanedMedia.js';
 
 export const maintenanceJobs = {
   purgeExpiredRecords: {
@@ -11,4 +12,5 @@ export const maintenanceJobs = {
       await purgeExpiredRateLimits(context.database);
     },
   },
+  purgeOrphanedMedia: { schedule: '50 2 * * *', run: purgeOrphanedMedia },
 };

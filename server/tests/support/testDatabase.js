@@ -5,7 +5,7 @@ import {
   replaceDatabaseName,
   runStatement,
 } from '../../dev/postgres.js';
-import { migrateDatabase } from '../../src/lib/database.js';
+import { migrateDatabase } from '../../src/lib/migrations.js';
 
 const clusterUrl =
   process.env.TEST_DATABASE_URL || getLocalDatabaseUrl('postgres');
