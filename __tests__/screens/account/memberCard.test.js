@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDisplay } from '../../../dev/fakes/createFakeDisplay';
 import { buildMemberCard } from '../../support/accountBuilders';
@@ -27,8 +27,7 @@ const openCard = async (response = buildMemberCard(), options) => {
 
 test('the display is bright and awake until the user leaves the card', async () => {
   const { display } = await openCard();
-  await expectText('Valid until');
-  expect(display).toMatchObject(BRIGHT);
+  await waitFor(() => expect(display).toMatchObject(BRIGHT));
 
   await pressButton('Back');
 

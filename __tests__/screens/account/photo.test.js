@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { configKeys } from '../../../src/hooks/useConfig';
 import {
   expectText,
   fillFields,
@@ -12,6 +13,10 @@ import { buildErrorResponse } from '../../support/startStubServer';
 const openProfile = async routes => {
   const { app, server } = await renderWithRoutes(routes);
   await pressButton('Profile');
+  // The photo size limit comes from /config.
+  await waitFor(() =>
+    expect(app.runtime.queryClient.getQueryData(configKeys.all)).toBeDefined(),
+  );
   return { ...app.adapters, server };
 };
 
