@@ -122,6 +122,10 @@ export const theme = {
         bar: { borderRadius: 3 },
       },
     },
+    // At the bottom, a notification would cover the pinned save button.
+    RaNotification: {
+      defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
+    },
     MuiDialog: { styleOverrides: { paper: { borderRadius: 20, margin: 16 } } },
     MuiDialogActions: {
       styleOverrides: { root: { padding: 16, flexWrap: 'wrap' } },
