@@ -8,8 +8,18 @@ const LIST_PATHS = [
   'reports',
   'pages',
   'users',
+  'members',
+  'plans',
 ];
-const OTHER_PATHS = ['', 'donations', 'settings', 'audit-events', 'account'];
+const OTHER_PATHS = [
+  '',
+  'donations',
+  'settings',
+  'audit-events',
+  'account',
+  'members/create',
+  'members/import',
+];
 
 async function expectUsablePage(page) {
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();

@@ -13,26 +13,25 @@ const BULK_JOB_PRIORITY = 10;
 
 const canBeInvited = user => Boolean(user?.email) && user.passwordHash === null;
 
-function selectUninvitedUsers(database) {
-  return database('users')
-    .whereNotNull('email')
-    .whereNull('password_hash')
-    .whereNotExists(
-      database('member_invitations').where('user_id', database.ref('users.id')),
-    );
-}
+const selectUnclaimedUsers = database =>
+  database('users').whereNotNull('email').whereNull('password_hash');
 
 export async function countUninvitedMembers({ database }) {
-  const [{ count }] = await selectUninvitedUsers(database).count();
+  const [{ count }] = await selectUnclaimedUsers(database)
+    .whereNotExists(
+      database('member_invitations').where('user_id', database.ref('users.id')),
+    )
+    .count();
   return count;
 }
 
 /** Invites each unclaimed account that has an address and no invitation yet, and returns their count. */
 export function inviteAllMembers({ database, clock }, staffUser) {
   return database.transaction(async transaction => {
+    // ON CONFLICT skips invited users. An anti-join would rescan the table that it fills.
     const { rows } = await transaction.raw(
       `WITH invited AS (
-         INSERT INTO member_invitations SELECT id, ? FROM ? AS uninvited
+         INSERT INTO member_invitations SELECT id, ? FROM ? AS unclaimed
          ON CONFLICT DO NOTHING RETURNING user_id
        )
        SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
@@ -41,7 +40,7 @@ export function inviteAllMembers({ database, clock }, staffUser) {
        ))`,
       [
         clock.now(),
-        selectUninvitedUsers(transaction).select('id'),
+        selectUnclaimedUsers(transaction).select('id'),
         TASK_NAME,
         BULK_JOB_PRIORITY,
       ],

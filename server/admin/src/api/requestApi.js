@@ -1,7 +1,7 @@
 import { HttpError } from 'react-admin';
 
 /** `message` and the values of `body.errors` are translation keys, which react-admin displays. */
-function createApiError(status, { code, fieldErrors = {} }) {
+function createApiError(status, { code, fieldErrors = {}, ...details }) {
   const errors = Object.fromEntries(
     Object.entries(fieldErrors).map(([field, fieldCode]) => [
       field,
@@ -9,7 +9,7 @@ function createApiError(status, { code, fieldErrors = {} }) {
     ]),
   );
   const error = new HttpError(`errors.${code}`, status, { errors });
-  return Object.assign(error, { code, fieldErrors });
+  return Object.assign(error, { code, fieldErrors, details });
 }
 
 /** Builds the URL of a path under /staff/, without the query's empty values. */

@@ -30,27 +30,34 @@ const PageSaveButton = ({ label }) => {
   );
 };
 
+/** A page's main action, pinned to the bottom of the screen. */
+export const ActionBar = ({ children }) => (
+  <Card
+    sx={{
+      position: 'sticky',
+      bottom: 8,
+      zIndex: 2,
+      display: 'flex',
+      flexWrap: 'wrap',
+      justifyContent: 'flex-end',
+      gap: 1,
+      p: 1.5,
+      boxShadow: '0 4px 20px rgb(10 61 98 / 12%)',
+    }}
+  >
+    {children}
+  </Card>
+);
+
 /** A form with a pinned save button, beside which `actions` appear. */
 export const PageForm = ({ actions, saveLabel, children, ...formProps }) => (
   <Form warnWhenUnsavedChanges noValidate {...formProps}>
     <Stack spacing={2}>
       {children}
-      <Card
-        sx={{
-          position: 'sticky',
-          bottom: 8,
-          zIndex: 2,
-          display: 'flex',
-          flexWrap: 'wrap',
-          justifyContent: 'flex-end',
-          gap: 1,
-          p: 1.5,
-          boxShadow: '0 4px 20px rgb(10 61 98 / 12%)',
-        }}
-      >
+      <ActionBar>
         {actions}
         <PageSaveButton label={saveLabel} />
-      </Card>
+      </ActionBar>
     </Stack>
   </Form>
 );
