@@ -51,6 +51,20 @@ test('the first invalid field takes focus', async () => {
   expect(focus.mock.contexts[0].props['aria-label']).toBe('E-mail');
 });
 
+test('Create account links to the privacy policy and keeps the typed text', async () => {
+  const { app } = await openAsVisitor('CreateAccount');
+  await fillFields({ 'Full name': 'Fatou Ba' });
+
+  await pressButton('Privacy policy');
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'PageDetail',
+    params: { slug: 'privacy' },
+  });
+  await pressButton('Back');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Fatou Ba');
+});
+
 test('a refusal that names no field shows above the button, and the values stay', async () => {
   await openAsVisitor('SignIn', {
     'POST /auth/login': buildErrorResponse(429, 'rate_limited'),

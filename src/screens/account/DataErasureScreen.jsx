@@ -13,6 +13,7 @@ import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
 import { EmailField } from '../auth/CredentialFields';
+import { LegalLinks } from '../auth/LegalLinks';
 import { MailedCodeField } from '../auth/MailedCodeField';
 import { ErasureStatement } from './ErasureStatement';
 import { FormScreen } from './FormScreen';
@@ -73,6 +74,7 @@ const ErasureForm = ({ onErased }) => {
         <Notice tone="warning" message={t('statement.irreversible')} />
       )}
       <ErasureStatement />
+      <LegalLinks />
       <DiscardGuard enabled={isCodeSent} />
     </FormScreen>
   );

@@ -12,6 +12,7 @@ import {
   FullNameField,
   NewPasswordField,
 } from './CredentialFields';
+import { LegalLinks } from './LegalLinks';
 import { MailedCodeField } from './MailedCodeField';
 import { useLeaveOnSignIn } from './useLeaveOnSignIn';
 
@@ -84,6 +85,7 @@ export const CreateAccountScreen = ({ navigation, route }) => {
           <FullNameField nextRef={emailRef} />
           <EmailField ref={emailRef} nextRef={passwordRef} />
           <NewPasswordField ref={passwordRef} label={t('fields.password')} />
+          <LegalLinks />
         </>
       )}
       <DiscardGuard enabled={form.dirty && !hasNewSession} />
