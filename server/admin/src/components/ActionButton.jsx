@@ -19,7 +19,7 @@ import { useApiMutation } from '../hooks/useApi.js';
 
 /**
  * A button that confirms in a dialog, then calls `path`. Inputs in `children`
- * form the request body. Text props are translation keys.
+ * form the request body, which is otherwise `body`. Text props are translation keys.
  */
 export const ActionButton = ({
   label,
@@ -30,6 +30,7 @@ export const ActionButton = ({
   confirmLabel = label,
   path,
   method,
+  body,
   successMessage,
   onSuccess,
   defaultValues = {},
@@ -74,7 +75,7 @@ export const ActionButton = ({
           record={defaultValues}
           noValidate
           onSubmit={values =>
-            mutation.submit(children ? transform(values) : undefined)
+            mutation.submit(children ? transform(values) : body)
           }
         >
           <DialogTitle>{translate(title, messageArgs)}</DialogTitle>

@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import {
+  AutocompleteInput,
+  BooleanInput,
+  maxLength,
+  RadioButtonGroupInput,
+  ReferenceInput,
+  required,
+  SelectInput,
+  TextInput,
+  useLocaleState,
+} from 'react-admin';
+import { useWatch } from 'react-hook-form';
+import { CreatePage } from '../components/FormPage.jsx';
+import { MoneyInput } from '../components/Money.jsx';
+import { AutoGrid, Columns, Section } from '../components/Page.jsx';
+import { useFormatters } from '../hooks/useFormatters.js';
+import { buildChoices } from '../utils/buildChoices.js';
+import { KIND_CHOICES } from './paymentChoices.js';
+import { CurrencyInput, FundInput, PastDateInput } from './SharedInputs.jsx';
+
+const LANGUAGE_CHOICES = buildChoices('languages', ['fr', 'en']);
+
+// crypto.randomUUID needs HTTPS, which a first installation may not have yet.
+const generateKey = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
+
+const describeMember = member =>
+  [member.fullName, member.memberNumber ?? member.email]
+    .filter(Boolean)
+    .join(' · ');
+
+/** Leaves out the values of inputs that were filled and then hidden. */
+function buildRequest(values) {
+  const { kind, currency, date, userId, payerName, payerEmail, language } =
+    values;
+  const purpose =
+    kind === 'donation'
+      ? {
+          amountMinor: values.amountMinor,
+          projectId: values.projectId,
+          anonymous: !values.isNamePublic,
+        }
+      : { planId: values.planId };
+  const payer = userId ? { userId } : { payerName, payerEmail, language };
+  return { kind, currency, date, ...purpose, ...payer };
+}
+
+const PlanInput = () => {
+  const [language] = useLocaleState();
+  const { formatMoney } = useFormatters();
+  const currency = useWatch({ name: 'currency' }) ?? 'XOF';
+  const describePlan = plan =>
+    `${language === 'fr' ? plan.nameFr : plan.nameEn} · ${formatMoney(currency === 'EUR' ? plan.priceEurMinor : plan.priceXofMinor, currency)}`;
+  return (
+    <ReferenceInput source="planId" reference="plans">
+      <SelectInput
+        label="cash.plan"
+        optionText={describePlan}
+        validate={required()}
+      />
+    </ReferenceInput>
+  );
+};
+
+const CashInputs = () => {
+  const [kind, userId] = useWatch({ name: ['kind', 'userId'] });
+  const isDonation = kind !== 'membership';
+  return (
+    <Columns
+      aside={
+        <Section title="payments.details.payer">
+          <ReferenceInput source="userId" reference="members">
+            <AutocompleteInput
+              label="cash.member"
+              helperText={isDonation ? 'cash.donorHint' : 'cash.memberHint'}
+              optionText={describeMember}
+            />
+          </ReferenceInput>
+          {!userId && (
+            <>
+              <TextInput
+                source="payerName"
+                label="cash.payerName"
+                autoComplete="off"
+                validate={maxLength(120)}
+              />
+              <TextInput
+                source="payerEmail"
+                label="cash.payerEmail"
+                type="email"
+                autoComplete="off"
+              />
+              <SelectInput
+                source="language"
+                label="cash.language"
+                choices={LANGUAGE_CHOICES}
+                defaultValue="fr"
+                validate={required()}
+              />
+            </>
+          )}
+          {isDonation && (
+            <BooleanInput
+              source="isNamePublic"
+              label="cash.isNamePublic"
+              helperText="cash.isNamePublicHint"
+            />
+          )}
+        </Section>
+      }
+    >
+      <Section>
+        <RadioButtonGroupInput
+          source="kind"
+          label="payments.kind"
+          choices={KIND_CHOICES}
+          defaultValue="donation"
+        />
+        <AutoGrid>
+          <CurrencyInput />
+          {isDonation ? (
+            <MoneyInput source="amountMinor" label="treasury.amount" />
+          ) : (
+            <PlanInput />
+          )}
+        </AutoGrid>
+        <PastDateInput label="paymentActions.receive.date" />
+        {isDonation && <FundInput />}
+      </Section>
+    </Columns>
+  );
+};
+
+export const CashCreate = () => {
+  // One key for the life of the form, so that a retry after a timeout records nothing twice.
+  const [idempotencyKey] = useState(generateKey);
+  return (
+    <CreatePage
+      title="cash.title"
+      subtitle="cash.subtitle"
+      saveLabel="cash.save"
+      redirect="show"
+      transform={values => ({ ...buildRequest(values), idempotencyKey })}
+    >
+      <CashInputs />
+    </CreatePage>
+  );
+};
