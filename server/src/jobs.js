@@ -9,7 +9,7 @@ import { transferJobs } from './transfers/jobs.js';
 import { createWorkerLogger } from './lib/jobQueue.js';
 
 // A run that fell due while no instance was up is made up within this period.
-const BACKFILL_PERIOD_MS = 12 * 60 * 60 * 1000;
+const BACKFILL_PERIOD_MS = 25 * 60 * 60 * 1000;
 
 /**
  * Maps each task name to `{ run(context, payload), schedule? }`. `schedule` is
