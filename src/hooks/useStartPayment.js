@@ -47,6 +47,7 @@ export const useStartPayment = createIntent => {
       await addPayment({
         paymentId,
         clientSecret,
+        method: request.method,
         status: 'pending',
         startedAtMs: Date.now(),
       });

@@ -1,7 +1,11 @@
 const MAX_STORED_PAYMENTS = 20;
 
+/** It is kept past MAX_STORED_PAYMENTS, since a guest has no other way back to it. */
+export const isWaitingTransfer = ({ method, status }) =>
+  method === 'transfer' && status === 'pending';
+
 const createState = set => ({
-  /** `{ paymentId, clientSecret, status, startedAtMs }`, newest first. */
+  /** `{ paymentId, clientSecret, method, status, startedAtMs }`, newest first. */
   payments: [],
 
   addPayment: payment =>
@@ -9,7 +13,10 @@ const createState = set => ({
       payments: [
         payment,
         ...payments.filter(({ paymentId }) => paymentId !== payment.paymentId),
-      ].slice(0, MAX_STORED_PAYMENTS),
+      ].filter(
+        (storedPayment, index) =>
+          index < MAX_STORED_PAYMENTS || isWaitingTransfer(storedPayment),
+      ),
     })),
 
   clearPayments: () => set({ payments: [] }),

@@ -81,6 +81,11 @@ export const AccountScreen = () => {
       <RowGroup>
         <MenuRow icon="info" title={t('menu.about')} routeName="Pages" />
         <MenuRow
+          icon="pie-chart"
+          title={t('treasury:spending.generalFund')}
+          routeName="ProjectSpending"
+        />
+        <MenuRow
           icon="shield"
           title={t('erasure.title')}
           routeName="DataErasure"

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { isWaitingTransfer } from '../../stores/paymentsStore';
 import { spacing } from '../../theme';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
 
@@ -21,7 +22,7 @@ export const getPaymentPurpose = (payment, t) => {
   return payment.projectId ? payment.projectTitle : t('common:generalFund');
 };
 
-/** Opens the payment's receipt. `details` precede the date. */
+/** Opens the payment's receipt, or a waiting transfer's instructions. `details` precede the date. */
 export const PaymentRow = ({
   payment,
   paymentId = payment.id,
@@ -54,7 +55,12 @@ export const PaymentRow = ({
           <StatusBadge status={status} style={styles.badge} />
         </View>
       }
-      onPress={() => navigation.navigate('Receipt', { paymentId })}
+      onPress={() =>
+        navigation.navigate(
+          isWaitingTransfer(payment) ? 'TransferInstructions' : 'Receipt',
+          { paymentId },
+        )
+      }
     >
       {status === 'succeeded' && refundedMinor > 0 && (
         <AppText variant="small" color="textMuted">

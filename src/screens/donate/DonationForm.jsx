@@ -11,6 +11,7 @@ import { configKeys } from '../../hooks/useConfig';
 import { usePaymentGateway } from '../../hooks/usePaymentGateway';
 import { useSession } from '../../hooks/useSession';
 import { PaymentSheet } from '../payments/PaymentSheet';
+import { WaitingTransfers } from '../transfers/WaitingTransfers';
 import { AmountCard } from './AmountCard';
 import { buildDonationRequest, parseDonationAmount } from './donationValues';
 import { DonorCard } from './DonorCard';
@@ -106,6 +107,7 @@ export const DonationForm = ({ header, config }) => {
         {hasPaymentFailed && (
           <Notice tone="danger" message={t('donate.paymentFailed')} />
         )}
+        <WaitingTransfers />
         <TargetCard target={target} />
         <AmountCard amount={amount} config={config} />
         <DonorCard config={config} inputRefs={inputRefs} />

@@ -10,6 +10,7 @@ import { radii } from '../../theme';
 import { LatestNewsSection } from '../news/LatestNewsSection';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { FoundationLinks } from '../reports/FoundationLinks';
+import { WaitingTransfers } from '../transfers/WaitingTransfers';
 import { RecentDonationsSection } from '../wall/RecentDonationsSection';
 import { DonationTotalsCard } from './DonationTotalsCard';
 import { FeaturedProjectsSection } from './FeaturedProjectsSection';
@@ -69,6 +70,7 @@ export const HomeScreen = () => {
         />
       }
     >
+      <WaitingTransfers />
       <QueryView query={query} skeleton={<HomeSkeleton />}>
         {home => <HomeContent home={home} />}
       </QueryView>

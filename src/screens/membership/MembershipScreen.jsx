@@ -10,6 +10,7 @@ import { useMembership, useMembershipPlans } from '../../hooks/useMembership';
 import { usePaymentDefaults } from '../../hooks/usePaymentDefaults';
 import { useStoredPaymentStatus } from '../../hooks/useStoredPayments';
 import { CurrencyControl } from '../payments/CurrencyControl';
+import { WaitingMembershipTransfers } from '../transfers/WaitingTransfers';
 import { MembershipBenefits } from './MembershipBenefits';
 import { PlanList } from './PlanList';
 import { PurchaseButton } from './PurchaseButton';
@@ -63,6 +64,7 @@ export const MembershipScreen = ({ navigation }) => {
         )
       }
     >
+      <WaitingMembershipTransfers />
       {paymentStatus === 'pending' && (
         <Notice
           tone="warning"

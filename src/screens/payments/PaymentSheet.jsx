@@ -20,12 +20,13 @@ import { useOpenCheckout } from './useOpenCheckout';
 import { usePaymentBlocker } from './usePaymentBlocker';
 
 /**
- * Selects a method, starts a payment of any kind and opens its status screen.
+ * Selects a method, starts a payment of any kind and opens its status or instructions.
  * Keep it mounted while hidden: it holds the idempotency keys of earlier attempts.
  *
  * `request` holds `currency` and the other fields that identify the payment.
  * `createIntent` receives them with `method` and `idempotencyKey`.
- * `onStart(paymentId)` and `onFieldErrors(fieldErrors)` are optional.
+ * `onStart(paymentId)`, which reports a checkout and not a transfer, and
+ * `onFieldErrors(fieldErrors)` are optional.
  */
 export const PaymentSheet = ({
   visible,
@@ -54,6 +55,8 @@ export const PaymentSheet = ({
     methods.includes(candidate),
   );
 
+  const isTransfer = method === 'transfer';
+
   const closeSheet = () => {
     reset();
     onClose();
@@ -61,8 +64,12 @@ export const PaymentSheet = ({
 
   const showPayment = ({ paymentId, checkoutUrl }) => {
     defaults.saveChoice({ currency, method });
-    onStart?.(paymentId);
     closeSheet();
+    if (isTransfer) {
+      navigation.navigate('TransferInstructions', { paymentId });
+      return;
+    }
+    onStart?.(paymentId);
     navigation.navigate('PaymentStatus', { paymentId });
     if (checkoutUrl) {
       openCheckout(checkoutUrl);
@@ -105,15 +112,19 @@ export const PaymentSheet = ({
             />
           ) : null}
           <Button
-            label={t('sheet.confirm')}
+            label={t(isTransfer ? 'treasury:sheet.confirm' : 'sheet.confirm')}
             busy={isPending}
             disabled={Boolean(blocker) || !method}
             onPress={confirmPayment}
           />
           <View style={styles.assurance}>
-            <Icon name="lock" size={13} color="textMuted" />
+            <Icon
+              name={isTransfer ? 'info' : 'lock'}
+              size={13}
+              color="textMuted"
+            />
             <AppText variant="small" color="textMuted" style={styles.shrink}>
-              {t('sheet.securePage')}
+              {t(isTransfer ? 'treasury:sheet.assurance' : 'sheet.securePage')}
             </AppText>
           </View>
         </>

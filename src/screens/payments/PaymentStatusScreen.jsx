@@ -28,6 +28,7 @@ export const PaymentStatusScreen = ({ navigation, route: { params } }) => {
   const { query, isPolling, restartPolling } = usePaymentPolling(paymentId);
   const isFocused = useIsFocused();
   const isPaid = isPaidStatus(query.data?.status);
+  const isUnpaidTransfer = query.data?.method === 'transfer' && !isPaid;
 
   // The return link replaces the params object of a screen that is already open.
   useEffect(restartPolling, [restartPolling, params]);
@@ -38,6 +39,12 @@ export const PaymentStatusScreen = ({ navigation, route: { params } }) => {
       navigation.popTo('Receipt', { paymentId, isNew: true });
     }
   }, [isPaid, isFocused, navigation, paymentId]);
+
+  useEffect(() => {
+    if (isUnpaidTransfer && isFocused) {
+      navigation.popTo('TransferInstructions', { paymentId });
+    }
+  }, [isUnpaidTransfer, isFocused, navigation, paymentId]);
 
   return (
     <Screen header={<Header title={t('status.title')} />}>

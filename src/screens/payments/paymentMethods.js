@@ -2,6 +2,7 @@
 export const PAYMENT_METHOD_ICONS = {
   card: 'credit-card',
   wallet: 'smartphone',
+  transfer: 'repeat',
 };
 
 /** The methods of `currency` that both the server and this release support. */

@@ -15,6 +15,7 @@ import { SkeletonBlock, SkeletonText } from '../../components/Skeleton';
 import { useProject } from '../../hooks/useProjects';
 import { colors, radii, spacing } from '../../theme';
 import { useOpenDonate } from '../donate/useOpenDonate';
+import { SpendingSection } from '../spending/SpendingSection';
 import { RecentDonationsSection } from '../wall/RecentDonationsSection';
 import { ProjectOverview } from './ProjectOverview';
 import { ProjectTimeline } from './ProjectTimeline';
@@ -75,12 +76,16 @@ export const ProjectDetailScreen = ({ route }) => {
       <View style={styles.panel}>
         <RefreshFailureNotice query={query} />
         <ProjectOverview project={project} />
+        <SpendingSection
+          projectId={projectId}
+          cardStyle={styles.outlinedCard}
+        />
         <ProjectTimeline project={project} />
         <RecentDonationsSection
           title={t('project.recentDonors')}
           entries={project.recentDonations}
           projectId={projectId}
-          cardStyle={styles.donors}
+          cardStyle={styles.outlinedCard}
         />
       </View>
     </Screen>
@@ -98,5 +103,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  donors: { borderWidth: 1, borderColor: colors.divider },
+  outlinedCard: { borderWidth: 1, borderColor: colors.divider },
 });
