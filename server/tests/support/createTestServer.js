@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runOnce } from 'graphile-worker';
@@ -10,6 +9,7 @@ import { generateSigningKey } from '../../dev/signingKey.js';
 import { createAdapters } from '../../src/adapters.js';
 import { loadConfig } from '../../src/config.js';
 import { createWorkerOptions, JOBS } from '../../src/jobs.js';
+import { HttpServer } from '../../src/lib/httpServer.js';
 import { attachServer } from '../../src/server.js';
 import { createTestClock } from './testClock.js';
 import { createTestDatabase, snapshotDatabase } from './testDatabase.js';
@@ -50,7 +50,7 @@ export async function createTestServer({
   const mailer = { send: async message => sentMail.push(message) };
   const fakeProvider = await startFakeProvider({ port: 0, clock });
 
-  const httpServer = createServer();
+  const httpServer = new HttpServer();
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${httpServer.address().port}`;
   const config = loadConfig(
