@@ -1,14 +1,13 @@
 import { subscribeToSocket } from '../api/socketClient';
 import { sendMessage } from '../services/messageService';
-
-const isQueued = entry => entry.errorCode === null;
+import { isQueued } from '../stores/outboxStore';
 
 /**
  * Sends the outbox's entries one at a time until the returned function is called.
  * Entries that failed without a connection are queued again by the next one.
  */
 export const startOutboxDelivery = ({ socket, outbox, onDelivered }) => {
-  const { removeEntry, setErrorCode } = outbox.getState();
+  const { removeEntry, failQueuedEntries, retryEntries } = outbox.getState();
   let isSending = false;
   let isStopped = false;
 
@@ -22,7 +21,7 @@ export const startOutboxDelivery = ({ socket, outbox, onDelivered }) => {
     } catch (error) {
       // Later entries fail with it, so that none overtakes an earlier one.
       if (!isStopped) {
-        setErrorCode(isQueued, error.code);
+        failQueuedEntries(error.code);
       }
     }
   };
@@ -39,8 +38,7 @@ export const startOutboxDelivery = ({ socket, outbox, onDelivered }) => {
 
   const unsubscribeFromOutbox = outbox.subscribe(sendNextEntry);
   const unsubscribeFromSocket = subscribeToSocket(socket, {
-    connect: () =>
-      setErrorCode(entry => entry.errorCode === 'unreachable', null),
+    connect: () => retryEntries(),
   });
   sendNextEntry();
 

@@ -2,10 +2,12 @@ import { noop } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { restartQuery } from '../api/restartQuery';
 import { useIsOffline } from '../hooks/useConnectivity';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { refreshNotifications } from '../hooks/useNotifications';
 import { usePersistedStore } from '../hooks/usePersistedStore';
+import { projectKeys } from '../hooks/useProjects';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsSocketConnected } from '../hooks/useSocket';
 import { NOTIFICATION_KINDS } from '../screens/notifications/notificationKinds';
@@ -70,6 +72,10 @@ export const usePushes = socket => {
           return;
         }
         refreshNotifications(queryClient);
+        // A press must not lead to a cached timeline that lacks the update.
+        if (kind === 'projectUpdate') {
+          restartQuery(queryClient, projectKeys.buildDetail(data.projectId));
+        }
         if (status === 'granted') {
           adapters.localNotifications.showNotification({
             ...push,

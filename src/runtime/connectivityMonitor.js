@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { probeReachability } from '../services/healthService';
 
 export const FIRST_PROBE_DELAY_MS = 2_000;
 export const MAX_PROBE_DELAY_MS = 30_000;
@@ -30,7 +30,7 @@ export const startConnectivityMonitor = ({
   const probeServer = async () => {
     clearTimeout(probeTimer);
     const wasOffline = isOffline();
-    await apiClient.get('/health/live', { signal }).catch(noop);
+    await probeReachability(apiClient, { signal });
     if (wasOffline) {
       probeDelayMs = Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
       scheduleProbe();

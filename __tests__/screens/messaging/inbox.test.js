@@ -75,6 +75,15 @@ describe('the inbox', () => {
     });
   });
 
+  test('says why nothing can be marked as read offline', async () => {
+    const { app } = await renderInbox(UNREAD_ROUTES);
+    await screen.findByRole('button', { name: 'Mark all as read' });
+    await app.setAirplaneMode(true);
+    expect(
+      await screen.findByRole('button', { name: 'Reconnect to mark as read' }),
+    ).toBeDisabled();
+  });
+
   test('marks everything as read', async () => {
     const { server } = await renderInbox(UNREAD_ROUTES);
     const button = await screen.findByRole('button', {
@@ -115,6 +124,16 @@ describe('a push', () => {
       expect(localNotifications.channelNames).toHaveProperty(kind);
     },
   );
+
+  test('of a project update refetches the open project', async () => {
+    const { app, server, pushService } = await renderMessagingApp();
+    await app.navigate('ProjectDetail', { projectId: 'p' });
+    await screen.findByText('No longer available');
+    pushService.emitPush({ kind: 'projectUpdate', data: { projectId: 'p' } });
+    await waitFor(() =>
+      expect(server.getRequests('GET /projects/p')).toHaveLength(2),
+    );
+  });
 
   test('that launched the app opens its screen', async () => {
     const initialData = { kind: 'reply', notificationId: 'reply:1' };

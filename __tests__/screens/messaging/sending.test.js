@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildResponse } from '../../support/startStubServer';
 import {
   getComposer,
   getSendButton,
@@ -53,12 +54,33 @@ test('a message over the limit is kept, with the limit shown', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
-test('Send is disabled offline', async () => {
+test('Send is disabled offline, and says why', async () => {
   const { app } = await renderEmptyThread();
   fireEvent.changeText(getComposer(), 'Hello');
   await app.setAirplaneMode(true);
+  await screen.findByText('You are offline. Reconnect to send.');
+  expect(getSendButton()).toBeDisabled();
+});
+
+test('an outage that only the socket notices disables Send', async () => {
+  const { server, echoServer } = await renderEmptyThread();
+  fireEvent.changeText(getComposer(), 'Hello');
+  server.setRoutes({ 'GET /health/live': buildResponse(502, 'Bad Gateway') });
+  await echoServer.stop();
   await screen.findByText('Offline');
   expect(getSendButton()).toBeDisabled();
+});
+
+test('a new message does not overtake one that failed without a connection', async () => {
+  const { echoServer } = await renderEmptyThread({
+    sendBehavior: 'unreachable',
+  });
+  sendText('One');
+  await screen.findByText('Not sent');
+  echoServer.sendBehavior = 'echo';
+  sendText('Two');
+  await screen.findByText('Echo: Two');
+  expect(listUserBodies(echoServer)).toEqual(['One', 'Two']);
 });
 
 test('the draft survives a restart', async () => {

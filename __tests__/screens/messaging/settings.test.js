@@ -60,13 +60,12 @@ test('a failed change is undone and reported', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the toggles are disabled offline', async () => {
+test('the toggles are disabled offline, and say why', async () => {
   const { app } = await renderSettings();
   await findNewsToggle();
   await app.setAirplaneMode(true);
-  await waitFor(() =>
-    expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(4),
-  );
+  await screen.findByText('Reconnect to change these settings.');
+  expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(4);
 });
 
 test('a denied permission greys the toggles out until the user returns with it granted', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
@@ -52,6 +53,11 @@ export const Composer = ({ onSend }) => {
 
   return (
     <>
+      {isOffline && (
+        <AppText variant="small" color="textMuted" align="center">
+          {t('composer.offline')}
+        </AppText>
+      )}
       {isTooLong && (
         <FieldError
           message={t('composer.tooLong', {

@@ -16,7 +16,7 @@ export const FailedMessageActions = ({ clientMessageId, errorCode }) => {
   const { t } = useTranslation('messaging');
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const { setErrorCode, removeEntry } =
+  const { retryEntries, removeEntry } =
     usePersistedStoreApi(outboxStore).getState();
   const [isConfirming, setIsConfirming] = useState(false);
   const failureText =
@@ -24,9 +24,6 @@ export const FailedMessageActions = ({ clientMessageId, errorCode }) => {
       ? t('thread.statuses.failed')
       : `${t('thread.statuses.failed')} · ${getErrorMessage(errorCode)}`;
   useAnnouncement(failureText);
-
-  const retryMessage = () =>
-    setErrorCode(entry => entry.clientMessageId === clientMessageId, null);
 
   return (
     <>
@@ -44,7 +41,7 @@ export const FailedMessageActions = ({ clientMessageId, errorCode }) => {
           icon="rotate-cw"
           label={t('common:actions.retry')}
           disabled={isOffline}
-          onPress={retryMessage}
+          onPress={() => retryEntries(clientMessageId)}
         />
       </View>
       <ConfirmSheet

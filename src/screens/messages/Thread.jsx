@@ -69,6 +69,8 @@ export const Thread = ({ listRef }) => {
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         windowSize={9}
+        // Android cannot select the text of a list that clips its rows.
+        removeClippedSubviews={false}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

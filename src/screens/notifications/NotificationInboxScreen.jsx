@@ -35,7 +35,7 @@ const MarkAllReadButton = () => {
     <Button
       variant="link"
       icon="check"
-      label={t('inbox.markAllRead')}
+      label={t(isOffline ? 'inbox.offline' : 'inbox.markAllRead')}
       busy={isPending}
       disabled={isOffline}
       onPress={() => markRead(undefined, { onError })}

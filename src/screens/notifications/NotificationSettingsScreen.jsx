@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -35,6 +36,7 @@ const Toggles = ({ prefs }) => {
   return (
     <>
       <PermissionNotice />
+      {isOffline && <Notice icon="wifi-off" message={t('settings.offline')} />}
       <RowGroup>
         {Object.entries(NOTIFICATION_KINDS).map(([kind, { toggle, icon }]) => (
           <ToggleRow
