@@ -41,6 +41,15 @@ export const createQueryClient = ({ getScope, isSignedIn }) => {
     }
   });
 
+  // A record that the server has withdrawn must not come back from storage.
+  queryClient.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === 'error' && action.error.status === 404) {
+      getPersister(query)
+        ?.removeQueries({ queryKey: query.queryKey, exact: true })
+        .catch(noop);
+    }
+  });
+
   return queryClient;
 };
 

@@ -12,14 +12,17 @@ export const reportKeys = { list: ['reports', 'list'] };
 
 const appendSavedReports = (reports, savedCopies) => {
   const unlistedReports = Object.values(savedCopies)
-    .map(({ report }) => report)
+    .map(({ report }) => ({ ...report, isUnlisted: true }))
     .filter(({ id }) => !reports?.some(report => report.id === id));
   return unlistedReports.length > 0
     ? [...(reports ?? []), ...unlistedReports]
     : reports;
 };
 
-/** Offline, the list also holds the downloaded reports that its cache lacks. */
+/**
+ * The downloaded reports that the list lacks follow it with `isUnlisted`, once no
+ * further page can load. A withdrawn report thus stays readable and removable.
+ */
 export const useReportList = () => {
   const apiClient = useApiClient();
   const isOffline = useIsOffline();
@@ -32,10 +35,11 @@ export const useReportList = () => {
     fetchPage: page => fetchReportPage(apiClient, page),
     meta: PERSISTED,
   });
+  const isListEnded = isOffline || (Boolean(query.data) && !query.hasNextPage);
   const data = useMemo(
     () =>
-      isOffline ? appendSavedReports(query.data, savedCopies) : query.data,
-    [isOffline, query.data, savedCopies],
+      isListEnded ? appendSavedReports(query.data, savedCopies) : query.data,
+    [isListEnded, query.data, savedCopies],
   );
   return { ...query, data };
 };

@@ -75,6 +75,20 @@ test('a withdrawn article replaces its cached copy and cannot be shared', async 
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
 
+test('a withdrawn article does not come back offline', async () => {
+  const { server, app } = await openLink('yiriwa://news/n1');
+  await screen.findByText('The pump runs.');
+  server.setRoutes({ 'GET /news/n1': buildErrorResponse(404, 'not_found') });
+  await app.relaunch({ initialUrl: 'yiriwa://news/n1' });
+  await screen.findByText('No longer available');
+
+  await app.setAirplaneMode(true);
+  await app.relaunch({ initialUrl: 'yiriwa://news/n1' });
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  expect(screen.queryByText('The pump runs.')).toBeNull();
+});
+
 test('the cover opens full screen', async () => {
   await openLink('yiriwa://news/n1');
   fireEvent.press(

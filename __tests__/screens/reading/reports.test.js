@@ -209,15 +209,31 @@ test('offline, a report that is not downloaded says why', async () => {
   ).toBeOnTheScreen();
 });
 
-test('offline, a downloaded report is listed even if the cached list lacks it', async () => {
+test('offline, a downloaded report is listed even if the list was never cached', async () => {
+  const { app } = await openDownloadedReports();
+  const { items } = app.adapters.storage;
+  const deleteListCache = () =>
+    items.delete([...items.keys()].find(key => key.includes('"reports"')));
+  await app.setAirplaneMode(true);
+  await app.relaunch({
+    initialUrl: 'yiriwa://reports',
+    whileClosed: deleteListCache,
+  });
+
+  expect(await screen.findByText('Saved on this phone')).toBeOnTheScreen();
+  expect(screen.getByText(REPORT.title)).toBeOnTheScreen();
+});
+
+test('a downloaded report that staff withdraw is listed apart until it is removed', async () => {
   const { server, app } = await openDownloadedReports();
   server.setRoutes({ 'GET /reports': buildPage([]) });
   await app.relaunch({ initialUrl: 'yiriwa://reports' });
-  await screen.findByText('No reports yet');
+  await screen.findByText('Saved on this phone');
 
-  await app.setAirplaneMode(true);
+  await pressButton(/^Options for/);
+  await pressButton('Remove from this phone');
 
-  expect(await screen.findByText(REPORT.title)).toBeOnTheScreen();
+  expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
 });
 
 describe('on a phone without a viewer', () => {

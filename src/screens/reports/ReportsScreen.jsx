@@ -26,6 +26,9 @@ export const ReportsScreen = () => {
       <PagedList
         query={query}
         renderItem={renderReport}
+        getSectionTitle={({ isUnlisted }) =>
+          isUnlisted && t('reports.savedOnPhone')
+        }
         skeleton={<SkeletonRows count={4} tileSize={TILE_SIZE} />}
         empty={{
           icon: 'file-text',
