@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { CommandError } from './lib/command.js';
+import { HttpServer } from './lib/httpServer.js';
 import { requireMigratedDatabase } from './lib/migrations.js';
 import { attachServer } from './server.js';
 import { startWorker } from './worker.js';
@@ -34,7 +34,9 @@ async function startListening(httpServer, { host, port }) {
 export async function startServer({ config, adapters, appOptions }) {
   await requireMigratedDatabase(config.databaseUrl);
   await requireWritableMediaDirectory(config);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS });
+  const httpServer = new HttpServer({
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+  });
   const { context, listenerPool, close } = await attachServer(httpServer, {
     config,
     adapters,

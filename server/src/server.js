@@ -63,7 +63,7 @@ export async function attachServer(
   };
 
   await publishSigningKey(context);
-  httpServer.on('request', createApp(context, appOptions));
+  httpServer.serveApp(createApp(context, appOptions));
   registerSocketHandlers(context);
   io.attach(httpServer);
 

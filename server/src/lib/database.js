@@ -42,6 +42,10 @@ function convertResult(result) {
   if (result instanceof pg.Result) {
     return { rows: result.rows.map(convertRow), rowCount: result.rowCount };
   }
+  // knex plucks before this conversion, so a camelCase column yields undefined.
+  if (Array.isArray(result) && result.includes(undefined)) {
+    throw new Error('pluck(column) requires column in snake_case');
+  }
   return Array.isArray(result) ? result.map(convertRow) : convertRow(result);
 }
 

@@ -1,8 +1,9 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
-import { createFieldError } from './errors.js';
+import { createError, createFieldError } from './errors.js';
 
 export const MEGABYTE = 1024 * 1024;
+const MAX_PARSED_BODY_BYTES = MEGABYTE;
 
 /**
  * Reads the one file of a multipart request and returns its bytes. Text fields
@@ -35,4 +36,19 @@ export async function readUpload(request, { field, maxBytes }) {
     );
   }
   return request.file.buffer;
+}
+
+/**
+ * Refuses by Content-Length a body that no parser accepts. Express's parsers
+ * would answer only after receiving all of it. `readUpload` limits multipart.
+ */
+export function refuseOversizedBody(request, response, next) {
+  const byteCount = Number(request.headers['content-length']);
+  if (byteCount > MAX_PARSED_BODY_BYTES && !request.is('multipart')) {
+    throw createError(
+      'payload_too_large',
+      `Content-Length must be at most ${MAX_PARSED_BODY_BYTES}, received ${byteCount}`,
+    );
+  }
+  next();
 }

@@ -19,12 +19,17 @@ async function findFreePort() {
 }
 
 /** Collects the latest lines of both streams, and resolves once the server listens. */
-function waitUntilListening(child, logLines) {
+function waitUntilListening(child, { logLines, errorLines, plainTextLines }) {
   return new Promise((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', line => {
         if (logLines.push(line) > MAX_LOG_LINE_COUNT) {
           logLines.shift();
+        }
+        if (!line.startsWith('{"')) {
+          plainTextLines.push(line);
+        } else if (/^{"level":[56]0/.test(line)) {
+          errorLines.push(line);
         }
         if (line.includes('Server listening')) {
           resolve();
@@ -50,7 +55,7 @@ function waitUntilListening(child, logLines) {
  */
 export async function startProductionServer(
   overrides,
-  { nodeArguments = [] } = {},
+  { nodeArguments = [], entryPointPath = ENTRY_POINT_PATH } = {},
 ) {
   const port = overrides.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
@@ -63,7 +68,7 @@ export async function startProductionServer(
   const postgresEntries = Object.entries(process.env).filter(([name]) =>
     name.startsWith('PG'),
   );
-  const child = spawn(process.execPath, [...nodeArguments, ENTRY_POINT_PATH], {
+  const child = spawn(process.execPath, [...nodeArguments, entryPointPath], {
     env: {
       ...Object.fromEntries(postgresEntries),
       NODE_ENV: 'production',
@@ -72,8 +77,8 @@ export async function startProductionServer(
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'close');
-  const logLines = [];
-  await waitUntilListening(child, logLines);
+  const output = { logLines: [], errorLines: [], plainTextLines: [] };
+  await waitUntilListening(child, output);
 
   async function stop(signal = 'SIGTERM') {
     child.kill(signal);
@@ -81,5 +86,5 @@ export async function startProductionServer(
     return exitCode;
   }
 
-  return { url, settings, pid: child.pid, logLines, stop };
+  return { url, settings, pid: child.pid, ...output, stop };
 }
