@@ -462,7 +462,7 @@ paths:
     delete:
       operationId: deleteCurrentUser
       summary: Delete the account and anonymize its payments
-      description: A wrong `password` gets the field error `wrong_password`.
+      description: A wrong `password` gets the field error `wrong_password`. Guest payments with the same address need an erasure request.
       security: [userSession: []]
       requestBody:
         required: true
@@ -563,9 +563,11 @@ paths:
         - name: currency
           in: query
           schema: { type: string, enum: [EUR, XOF], default: EUR }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: Every plan, in the language of `Accept-Language`.
+          description: One page, in the language of `Accept-Language`.
           content:
             application/json:
               schema:
