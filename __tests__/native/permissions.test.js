@@ -6,12 +6,19 @@ import {
   requestNotifications,
 } from 'react-native-permissions';
 
+import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
 import { createPermissions } from '../../src/native/permissions';
 import { setPlatform } from './setPlatform';
 
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
+
+let storage;
+
+beforeEach(() => {
+  storage = createFakeStorage();
+});
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -24,8 +31,12 @@ test.each([
   ['ios', 'gallery'],
 ])('%s grants %s without a prompt', async (platformName, name) => {
   setPlatform(platformName);
-  expect(await createPermissions().checkPermission(name)).toBe('granted');
-  expect(await createPermissions().requestPermission(name)).toBe('granted');
+  expect(await createPermissions(storage).checkPermission(name)).toBe(
+    'granted',
+  );
+  expect(await createPermissions(storage).requestPermission(name)).toBe(
+    'granted',
+  );
   expect(request).not.toHaveBeenCalled();
 });
 
@@ -36,14 +47,16 @@ test.each([
   ['unavailable', 'granted'],
 ])('maps the iOS camera status %s to %s', async (status, expectedStatus) => {
   check.mockResolvedValue(status);
-  expect(await createPermissions().checkPermission('camera')).toBe(
+  expect(await createPermissions(storage).checkPermission('camera')).toBe(
     expectedStatus,
   );
 });
 
 test('prompts for the camera on iOS', async () => {
   request.mockResolvedValue('blocked');
-  expect(await createPermissions().requestPermission('camera')).toBe('denied');
+  expect(await createPermissions(storage).requestPermission('camera')).toBe(
+    'denied',
+  );
   expect(request).toHaveBeenCalledWith('ios.permission.CAMERA');
 });
 
@@ -56,9 +69,9 @@ test.each([
   async (platformName, version, expectedStatus) => {
     setPlatform(platformName, version);
     checkNotifications.mockResolvedValue({ status: 'denied' });
-    expect(await createPermissions().checkPermission('notifications')).toBe(
-      expectedStatus,
-    );
+    expect(
+      await createPermissions(storage).checkPermission('notifications'),
+    ).toBe(expectedStatus);
   },
 );
 
@@ -68,13 +81,20 @@ describe('after the Android notification prompt is refused', () => {
   beforeEach(async () => {
     setPlatform('android');
     requestNotifications.mockResolvedValue({ status: 'denied' });
-    permissions = createPermissions();
+    permissions = createPermissions(storage);
     await permissions.requestPermission('notifications');
   });
 
   test('the permission stays denied', async () => {
     checkNotifications.mockResolvedValue({ status: 'denied' });
     expect(await permissions.checkPermission('notifications')).toBe('denied');
+  });
+
+  test('the permission stays denied after a relaunch', async () => {
+    checkNotifications.mockResolvedValue({ status: 'denied' });
+    expect(
+      await createPermissions(storage).checkPermission('notifications'),
+    ).toBe('denied');
   });
 
   test('a grant in the system settings is detected', async () => {
@@ -84,6 +104,6 @@ describe('after the Android notification prompt is refused', () => {
 });
 
 test('openSettings opens the application settings', async () => {
-  await createPermissions().openSettings();
+  await createPermissions(storage).openSettings();
   expect(openSettings).toHaveBeenCalledWith('application');
 });

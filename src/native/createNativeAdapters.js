@@ -27,7 +27,7 @@ export const createNativeAdapters = serverUrl => ({
   documentViewer,
   sharing,
   imagePicker,
-  permissions: createPermissions(),
+  permissions: createPermissions(storage),
   display: createDisplay(),
   localNotifications: createLocalNotifications(),
   links,

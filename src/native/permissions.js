@@ -10,17 +10,29 @@ import {
 } from 'react-native-permissions';
 
 const FIRST_API_LEVEL_WITH_NOTIFICATION_PROMPT = 33;
+const PROMPT_RECORD_KEY = 'device/notificationPrompt';
+const PROMPT_RECORD = JSON.stringify({ version: 1 });
 
-const notificationsHandler = {
-  async checkStatus() {
-    const { status } = await checkNotifications();
-    const hasPrompt =
-      Platform.OS === 'ios' ||
-      Platform.Version >= FIRST_API_LEVEL_WITH_NOTIFICATION_PROMPT;
-    return status === RESULTS.DENIED && !hasPrompt ? RESULTS.BLOCKED : status;
-  },
-  requestStatus: async () =>
-    (await requestNotifications(['alert', 'sound'])).status,
+// Android reports DENIED both before the first prompt and after a refusal, so the prompt is recorded.
+const createNotificationsHandler = storage => {
+  const canPrompt = async () =>
+    Platform.OS === 'ios' ||
+    (Platform.Version >= FIRST_API_LEVEL_WITH_NOTIFICATION_PROMPT &&
+      !(await storage.getItem(PROMPT_RECORD_KEY)));
+
+  return {
+    async checkStatus() {
+      const { status } = await checkNotifications();
+      return status === RESULTS.DENIED && !(await canPrompt())
+        ? RESULTS.BLOCKED
+        : status;
+    },
+    async requestStatus() {
+      const { status } = await requestNotifications(['alert', 'sound']);
+      await storage.setItem(PROMPT_RECORD_KEY, PROMPT_RECORD);
+      return status === RESULTS.DENIED ? RESULTS.BLOCKED : status;
+    },
+  };
 };
 
 const iosCameraHandler = {
@@ -34,33 +46,26 @@ const unrestrictedHandler = {
   requestStatus: async () => RESULTS.GRANTED,
 };
 
-const getHandler = name =>
-  ({
+const mapStatus = status => {
+  if (status === RESULTS.DENIED) {
+    return 'undetermined';
+  }
+  // UNAVAILABLE is not a refusal: the image picker reports the missing camera itself.
+  return status === RESULTS.BLOCKED ? 'denied' : 'granted';
+};
+
+export const createPermissions = storage => {
+  const handlersByName = {
     camera: Platform.OS === 'ios' ? iosCameraHandler : unrestrictedHandler,
     gallery: unrestrictedHandler,
-    notifications: notificationsHandler,
-  })[name];
-
-export const createPermissions = () => {
-  // Android's check reports DENIED both before the first prompt and after a refusal.
-  const requestedNames = new Set();
-
-  const mapStatus = (name, status) => {
-    if (status === RESULTS.DENIED) {
-      return requestedNames.has(name) ? 'denied' : 'undetermined';
-    }
-    // UNAVAILABLE is not a refusal: the image picker reports the missing camera itself.
-    return status === RESULTS.BLOCKED ? 'denied' : 'granted';
+    notifications: createNotificationsHandler(storage),
   };
 
   return {
     checkPermission: async name =>
-      mapStatus(name, await getHandler(name).checkStatus()),
-    async requestPermission(name) {
-      const status = await getHandler(name).requestStatus();
-      requestedNames.add(name);
-      return mapStatus(name, status);
-    },
+      mapStatus(await handlersByName[name].checkStatus()),
+    requestPermission: async name =>
+      mapStatus(await handlersByName[name].requestStatus()),
     openSettings: () => openSettings('application'),
   };
 };
