@@ -1,31 +1,37 @@
 import { shrinkRange } from './dates.js';
 
-const COLUMNS =
-  'project_id, kind, method, currency, received_minor, refunded_minor, payment_count';
+const selectSums = (tableName, condition) => `
+  SELECT project_id, kind, method, currency,
+    CAST(sum(received_minor) AS bigint) AS received_minor,
+    CAST(sum(refunded_minor) AS bigint) AS refunded_minor,
+    CAST(sum(payment_count) AS bigint) AS payment_count
+  FROM ${tableName} WHERE ${condition} GROUP BY 1, 2, 3, 4`;
+
+const isWithin = (column, start, end) =>
+  `(${column} >= :${start} AND ${column} < :${end})`;
 
 // Whole months and days come from ledger_totals, so that only the hours at each
 // end of the range are read entry by entry.
+const PARTIAL_SUMS = [
+  selectSums(
+    'ledger_totals',
+    `unit = 'month' AND ${isWithin('started_at', 'monthsStart', 'monthsEnd')}`,
+  ),
+  selectSums(
+    'ledger_totals',
+    `unit = 'day' AND ${isWithin('started_at', 'daysStart', 'monthsStart')}`,
+  ),
+  selectSums(
+    'ledger_totals',
+    `unit = 'day' AND ${isWithin('started_at', 'monthsEnd', 'daysEnd')}`,
+  ),
+  selectSums('ledger_entries', isWithin('occurred_at', 'start', 'daysStart')),
+  selectSums('ledger_entries', isWithin('occurred_at', 'daysEnd', 'end')),
+];
+
 const TOTALS_QUERY = `
   SELECT sums.*, projects.title AS project_title
-  FROM (
-    SELECT project_id, kind, method, currency,
-      CAST(sum(received_minor) AS bigint) AS received_minor,
-      CAST(sum(refunded_minor) AS bigint) AS refunded_minor,
-      CAST(sum(payment_count) AS bigint) AS payment_count
-    FROM (
-      SELECT ${COLUMNS} FROM ledger_totals
-      WHERE unit = 'month' AND started_at >= :monthsStart AND started_at < :monthsEnd
-      UNION ALL
-      SELECT ${COLUMNS} FROM ledger_totals
-      WHERE unit = 'day' AND (started_at >= :daysStart AND started_at < :monthsStart
-        OR started_at >= :monthsEnd AND started_at < :daysEnd)
-      UNION ALL
-      SELECT ${COLUMNS} FROM ledger_entries
-      WHERE occurred_at >= :start AND occurred_at < :daysStart
-        OR occurred_at >= :daysEnd AND occurred_at < :end
-    ) parts
-    GROUP BY 1, 2, 3, 4
-  ) sums
+  FROM (${PARTIAL_SUMS.join(' UNION ALL ')}) sums
   LEFT JOIN projects ON projects.id = project_id`;
 
 function groupTotals(rows, fields) {

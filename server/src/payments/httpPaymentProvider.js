@@ -15,7 +15,11 @@ const paymentStatusSchema = z.object({
   status: z.enum(['pending', 'failed', 'succeeded', 'refunded']),
   amountMinor: z.int(),
   currency: z.string(),
-  refundedMinor: z.int().min(0).default(0),
+  refundedMinor: z
+    .int()
+    .min(0)
+    .nullish()
+    .transform(value => value ?? 0),
   paidAt: z.iso
     .datetime({ offset: true })
     .transform(timestamp => new Date(timestamp))

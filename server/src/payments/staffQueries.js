@@ -8,7 +8,7 @@ import {
   selectPaymentDetails,
 } from './repository.js';
 import { serializePayment } from './serialization.js';
-import { filterBySearchText } from './staffSearch.js';
+import { buildSearchFilter } from './staffSearch.js';
 
 function serializeStaffPayment(payment, language) {
   return {
@@ -24,11 +24,11 @@ function serializeStaffPayment(payment, language) {
   };
 }
 
-export function listStaffPayments(context, options, language) {
+export async function listStaffPayments(context, options, language) {
   const { q, underReview, cursor, limit } = options;
   const query = selectPaymentDetails(context.database)
     .modify(filterPayments, options)
-    .modify(filterBySearchText, q)
+    .modify(await buildSearchFilter(context.database, q))
     .modify(filterByRange, 'effectiveAt', parseDateRange(context, options));
   if (underReview) {
     query.whereNotNull('reviewReason');
