@@ -17,7 +17,12 @@ import { AutoGrid, Columns, Section } from '../components/Page.jsx';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { buildChoices } from '../utils/buildChoices.js';
 import { KIND_CHOICES } from './paymentChoices.js';
-import { CurrencyInput, FundInput, PastDateInput } from './SharedInputs.jsx';
+import {
+  CURRENCY_DEFAULTS,
+  CurrencyInput,
+  FundInput,
+  PastDateInput,
+} from './SharedInputs.jsx';
 
 const LANGUAGE_CHOICES = buildChoices('languages', ['fr', 'en']);
 
@@ -48,7 +53,7 @@ function buildRequest(values) {
 const PlanInput = () => {
   const [language] = useLocaleState();
   const { formatMoney } = useFormatters();
-  const currency = useWatch({ name: 'currency' }) ?? 'XOF';
+  const currency = useWatch({ name: 'currency' });
   const describePlan = plan =>
     `${language === 'fr' ? plan.nameFr : plan.nameEn} · ${formatMoney(currency === 'EUR' ? plan.priceEurMinor : plan.priceXofMinor, currency)}`;
   return (
@@ -137,6 +142,7 @@ export const CashCreate = () => {
   return (
     <CreatePage
       title="cash.title"
+      defaultValues={CURRENCY_DEFAULTS}
       subtitle="cash.subtitle"
       saveLabel="cash.save"
       redirect="show"

@@ -8,12 +8,15 @@ import {
 import { CURRENCY_CHOICES } from '../utils/buildChoices.js';
 import { getToday } from '../utils/getToday.js';
 
+// Set on the form: useWatch misses an input's own defaultValue, and MoneyInput
+// would read francs as euros.
+export const CURRENCY_DEFAULTS = { currency: 'XOF' };
+
 export const CurrencyInput = () => (
   <SelectInput
     source="currency"
     label="treasury.currency"
     choices={CURRENCY_CHOICES}
-    defaultValue="XOF"
     validate={required()}
   />
 );

@@ -16,7 +16,12 @@ import { MoneyField, MoneyInput } from '../components/Money.jsx';
 import { AutoGrid, Section } from '../components/Page.jsx';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { buildChoices } from '../utils/buildChoices.js';
-import { CurrencyInput, FundInput, PastDateInput } from './SharedInputs.jsx';
+import {
+  CURRENCY_DEFAULTS,
+  CurrencyInput,
+  FundInput,
+  PastDateInput,
+} from './SharedInputs.jsx';
 
 const CATEGORY_CHOICES = buildChoices('expenses.categories', [
   'works',
@@ -89,7 +94,7 @@ export const expensesResource = {
     />
   ),
   create: (
-    <CreatePage title="expenses.create">
+    <CreatePage title="expenses.create" defaultValues={CURRENCY_DEFAULTS}>
       <Inputs />
     </CreatePage>
   ),

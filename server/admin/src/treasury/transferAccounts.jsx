@@ -14,7 +14,7 @@ import { ListRow } from '../components/ListRow.jsx';
 import { AutoGrid, Section } from '../components/Page.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { buildChoices } from '../utils/buildChoices.js';
-import { CurrencyInput } from './SharedInputs.jsx';
+import { CURRENCY_DEFAULTS, CurrencyInput } from './SharedInputs.jsx';
 
 const KIND_ICONS = { bank: Home, mobileMoney: Smartphone };
 const KIND_CHOICES = buildChoices(
@@ -95,7 +95,11 @@ export const transferAccountsResource = {
     />
   ),
   create: (
-    <CreatePage title="transferAccounts.create" transform={clearUnusedBic}>
+    <CreatePage
+      title="transferAccounts.create"
+      defaultValues={CURRENCY_DEFAULTS}
+      transform={clearUnusedBic}
+    >
       <Inputs />
     </CreatePage>
   ),
