@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
-import { isWaitingTransfer } from '../../stores/paymentsStore';
 import { spacing } from '../../theme';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
 
@@ -22,7 +21,7 @@ export const getPaymentPurpose = (payment, t) => {
   return payment.projectId ? payment.projectTitle : t('common:generalFund');
 };
 
-/** Opens the payment's receipt, or a waiting transfer's instructions. `details` precede the date. */
+/** Opens the payment's receipt, or an unpaid transfer's instructions. `details` precede the date. */
 export const PaymentRow = ({
   payment,
   paymentId = payment.id,
@@ -37,6 +36,7 @@ export const PaymentRow = ({
   const { width, fontScale } = useWindowDimensions();
   const amount = formatMoney(amountMinor, currency, { exact: true });
   const date = keepOnOneLine(formatShortDate(payment.createdAt));
+  const isUnpaidTransfer = payment.method === 'transfer' && !payment.paidAt;
   const subtitle = [details, date].filter(Boolean).join(' · ');
 
   return (
@@ -57,7 +57,7 @@ export const PaymentRow = ({
       }
       onPress={() =>
         navigation.navigate(
-          isWaitingTransfer(payment) ? 'TransferInstructions' : 'Receipt',
+          isUnpaidTransfer ? 'TransferInstructions' : 'Receipt',
           { paymentId },
         )
       }

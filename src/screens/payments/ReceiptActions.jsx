@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ReceiptPdfButtons } from './ReceiptPdfButtons';
 
-const getNextStep = ({ id, kind, status }, t) => {
+const getNextStep = ({ id, kind, status, underReview }, t) => {
   if (status === 'pending') {
     return {
       label: t('receipt.followPayment'),
@@ -13,7 +13,7 @@ const getNextStep = ({ id, kind, status }, t) => {
       params: { paymentId: id },
     };
   }
-  if (status !== 'succeeded') {
+  if (status !== 'succeeded' || underReview) {
     return null;
   }
   return kind === 'donation'
