@@ -1,6 +1,6 @@
 import knex from 'knex';
 import { expect, it, onTestFinished } from 'vitest';
-import { migrateDatabase } from '../../src/lib/database.js';
+import { migrateDatabase } from '../../src/lib/migrations.js';
 import { createTestDatabase, listTableNames } from '../support/testDatabase.js';
 
 async function createMigratedDatabase() {
