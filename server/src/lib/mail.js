@@ -1,11 +1,29 @@
 import { getFoundationDetails } from '../settings/repository.js';
+import { getTranslator } from './i18n.js';
 import { compileTemplate } from './templates.js';
 
 const renderMailHtml = compileTemplate(
   new URL('templates/mail.hbs', import.meta.url),
 );
 
-const formatLink = link => link && `${link.label}: ${link.url}`;
+function renderMailText(content) {
+  const { paragraphs, highlight, rows = [], action, footerLink } = content;
+  const { language, foundation } = content;
+  const t = getTranslator(language, 'common');
+  const formatRow = ({ label, value }) => label + t('labelSeparator') + value;
+  const formatLink = link =>
+    link && formatRow({ label: link.label, value: link.url });
+  return [
+    ...paragraphs,
+    highlight,
+    rows.map(formatRow).join('\n'),
+    formatLink(action),
+    [foundation.name, ...foundation.detailLines].join('\n'),
+    formatLink(footerLink),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
 
 /**
  * Sends a mail in the foundation's layout, as HTML and plain text. Call it from
@@ -16,30 +34,14 @@ export async function sendMail(
   { database, mailer },
   { to, attachments, headers, ...content },
 ) {
-  const {
-    subject,
-    paragraphs,
-    highlight,
-    rows = [],
-    action,
-    footerLink,
-  } = content;
   const foundation = await getFoundationDetails(database);
-  const textBlocks = [
-    ...paragraphs,
-    highlight,
-    rows.map(({ label, value }) => `${label}: ${value}`).join('\n'),
-    formatLink(action),
-    [foundation.name, ...foundation.detailLines].join('\n'),
-    formatLink(footerLink),
-  ];
   await mailer.send({
     to,
-    subject,
+    subject: content.subject,
     attachments,
     headers,
     replyTo: foundation.contactEmail ?? undefined,
-    text: textBlocks.filter(Boolean).join('\n\n'),
+    text: renderMailText({ ...content, foundation }),
     html: renderMailHtml({ ...content, foundation }),
   });
 }

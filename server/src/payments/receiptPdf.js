@@ -1,21 +1,13 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 import { getTranslator } from '../lib/i18n.js';
+import { BOLD_FONT, drawUserText, REGULAR_FONT } from '../lib/pdfText.js';
 import { getFoundationDetails } from '../settings/repository.js';
 import { createPaymentError } from './errorCodes.js';
 import { buildReceiptContent } from './receiptContent.js';
 
-const resolveFont = weight =>
-  createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
-  );
-
-// The standard PDF fonts lack letters of West African names, such as Ɗ and ɛ.
-const REGULAR_FONT = resolveFont('400Regular');
-const BOLD_FONT = resolveFont('700Bold');
 const LOGO_PATH = fileURLToPath(
   new URL('../../public/logo.svg', import.meta.url),
 );
@@ -59,10 +51,11 @@ function drawRow(document, { label, value }) {
   const top = document.y + 12;
   document.font(REGULAR_FONT).fontSize(11).fillColor(COLORS.textMuted);
   document.text(label, MARGIN, top, { width: LABEL_WIDTH });
-  document.font(BOLD_FONT).fillColor(COLORS.text);
-  document.text(value.replace(/[\t\r\n]+/g, ' '), MARGIN + LABEL_WIDTH, top, {
+  document.fillColor(COLORS.text);
+  drawUserText(document, value, {
+    x: MARGIN + LABEL_WIDTH,
+    y: top,
     width: CONTENT_WIDTH - LABEL_WIDTH,
-    align: 'right',
   });
   document.y += 12;
   document.rect(MARGIN, document.y, CONTENT_WIDTH, 0.75).fill(COLORS.border);

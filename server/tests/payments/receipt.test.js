@@ -10,12 +10,10 @@ import { useTestServer } from '../support/useTestServer.js';
 const server = useTestServer();
 
 function requestReceipt(payment, language = 'en') {
-  return server.api
-    .get(`/payments/${payment.id}/receipt`)
-    .set({
-      'X-Client-Secret': payment.clientSecret,
-      'Accept-Language': language,
-    });
+  return server.api.get(`/payments/${payment.id}/receipt`).set({
+    'X-Client-Secret': payment.clientSecret,
+    'Accept-Language': language,
+  });
 }
 
 async function readPdfText(bytes) {
@@ -43,6 +41,18 @@ describe('the receipt PDF', () => {
     expect(text).toContain('1 250,00 €');
     expect(text).toContain(payment.receiptNumber);
   });
+
+  // Extraction returns the words as drawn, from left to right.
+  it.each([
+    ['Arabic', 'محمد عمر', 'عمر محمد'],
+    ['N’Ko', 'ߞߊߙߊ ߡߏߙߌ', 'ߡߏߙߌ ߞߊߙߊ'],
+  ])(
+    'writes a name in %s from right to left',
+    async (_, payerName, expectedText) => {
+      const payment = await createDonation(server, { payerName });
+      expect(await fetchReceiptText(payment)).toContain(expectedText);
+    },
+  );
 
   it('shows francs without decimals', async () => {
     const payment = await createDonation(server, {
@@ -101,6 +111,15 @@ describe('the receipt mail', () => {
     expect(await readPdfText(mail.attachments[0].content)).toContain(
       'Reçu de paiement',
     );
+  });
+
+  it.each([
+    ['en', 'Type: Donation'],
+    ['fr', 'Nature\u00a0: Don'],
+  ])('punctuates its text part in %s', async (language, expectedRow) => {
+    await createDonation(server, { language });
+    await server.runJobs();
+    expect(server.sentMail[0].text).toContain(expectedRow);
   });
 
   it('keeps markup in a name as text', async () => {
