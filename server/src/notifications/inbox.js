@@ -53,8 +53,29 @@ export async function notifyUsers(
   return notifiedUserIds;
 }
 
+// The id of a news or project update notification ends with the id of its content.
+const IS_CONTENT_PUBLISHED_SQL = `CASE kind
+  WHEN 'news' THEN EXISTS (
+    SELECT FROM news_items
+    WHERE id = split_part(notifications.id, ':', 2)::uuid AND published
+  )
+  WHEN 'projectUpdate' THEN EXISTS (
+    SELECT FROM project_updates AS updates JOIN projects ON projects.id = project_id
+    WHERE updates.id = split_part(notifications.id, ':', 2)::uuid
+      AND updates.published AND projects.published
+  )
+  ELSE true
+END`;
+
+/** Leaves out the notifications of content that staff have withdrawn. */
+function selectNotifications(database, userId) {
+  return database('notifications')
+    .where({ userId })
+    .whereRaw(IS_CONTENT_PUBLISHED_SQL);
+}
+
 export function listNotifications(database, userId, { language, ...page }) {
-  return fetchPage(database('notifications').where({ userId }), {
+  return fetchPage(selectNotifications(database, userId), {
     ...page,
     orderBy: { createdAt: 'created_at', id: 'id' },
     mapRow: row => ({
@@ -66,7 +87,7 @@ export function listNotifications(database, userId, { language, ...page }) {
 }
 
 export function selectUnreadNotifications(database, userId) {
-  return database('notifications').where({ userId, readAt: null });
+  return selectNotifications(database, userId).where({ readAt: null });
 }
 
 export async function purgeOldNotifications({ database, clock }) {

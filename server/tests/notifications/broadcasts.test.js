@@ -102,3 +102,25 @@ test('unpublished content notifies nobody', async () => {
   await publishProjectUpdate({ published: false });
   expect(await getInbox(server, user)).toEqual([]);
 });
+
+test.each([
+  ['news_items', () => broadcastNewsItem(server)],
+  ['project_updates', publishProjectUpdate],
+  ['projects', publishProjectUpdate],
+])(
+  'unpublishing %s removes their notifications from the inbox and its count',
+  async (tableName, publishContent) => {
+    const user = await createUser(server);
+    await publishContent();
+    await server.runJobs();
+    expect(await getInbox(server, user)).toHaveLength(1);
+
+    await server.database(tableName).update({ published: false });
+
+    expect(await getInbox(server, user)).toEqual([]);
+    await server.api
+      .get('/me/unread-counts')
+      .set(user.headers)
+      .expect(200, { messages: 0, notifications: 0 });
+  },
+);
