@@ -12,6 +12,15 @@ module.exports = {
     curly: 'error',
     eqeqeq: ['error', 'always', { null: 'ignore' }],
     'max-lines': ['error', 300],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'CallExpression[callee.property.name="pluck"] > Literal[value=/[A-Z]/]',
+        message:
+          'pluck(column) requires column in snake_case; camelCase yields undefined values.',
+      },
+    ],
     // Express recognises an error handler by its fourth parameter, `next`.
     'no-unused-vars': [
       'error',
