@@ -5,13 +5,18 @@ import { CommandError } from '../src/lib/command.js';
 const UNDEFINED_DATABASE = '3D000';
 const INSUFFICIENT_PRIVILEGE = '42501';
 const CONNECTION_TIMEOUT_MS = 5000;
+// The password of the role that the README creates. Trust authentication ignores it.
+const DEFAULT_PASSWORD = 'yiriwa';
 
-/** Returns the URL of a database on localhost. pg reads PGPORT and PGPASSWORD itself. */
+/** Returns the URL of a database on localhost. pg reads PGPORT itself. */
 export function getLocalDatabaseUrl(databaseName) {
   const userName = encodeURIComponent(
     process.env.PGUSER ?? userInfo().username,
   );
-  return `postgres://${userName}@localhost/${databaseName}`;
+  const password = encodeURIComponent(
+    process.env.PGPASSWORD ?? DEFAULT_PASSWORD,
+  );
+  return `postgres://${userName}:${password}@localhost/${databaseName}`;
 }
 
 export function replaceDatabaseName(databaseUrl, databaseName) {
