@@ -1959,9 +1959,12 @@ paths:
           application/json:
             schema:
               type: object
-              required: [hiddenFromWall]
               properties:
-                hiddenFromWall: { type: boolean }
+                hiddenFromWall:
+                  {
+                    type: boolean,
+                    description: 'When absent, the entry stays as it is.',
+                  }
       responses:
         '200':
           description: The record.
@@ -4182,6 +4185,11 @@ components:
       type: object
       properties:
         title: { type: string, maxLength: 200 }
+        clientRequestId:
+          description: A random string. A POST that repeats it updates the first one's record instead of creating another.
+          type: string
+          minLength: 1
+          maxLength: 100
         published:
           {
             type: boolean,
@@ -4246,7 +4254,7 @@ components:
               enum: [foundationDetails, privacyPage, firstProject],
             }
         donationsByMonth:
-          description: The last 12 months, oldest first, net of refunds. Admins only.
+          description: The last 12 months, oldest first. A refund counts in the month in which it was made. Admins only.
           type: array
           items:
             type: object
