@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
+import { Server as SocketServer } from 'socket.io';
 import { createAdapters } from '../src/adapters.js';
 import { loadConfig, loadDatabaseUrl } from '../src/config.js';
 import { runCommand } from '../src/lib/command.js';
+import { createDatabase } from '../src/lib/database.js';
 import { migrateDatabase } from '../src/lib/migrations.js';
 import { startServer, stopOnSignal } from '../src/lifecycle.js';
 import { buildBackOffice } from './backOffice.js';
@@ -24,6 +26,15 @@ async function prepareDatabase(databaseUrl) {
   await migrateDatabase(databaseUrl);
 }
 
+/** Runs before the server listens, so that no client sees or caches an empty database. */
+async function runSeed(config, { clock, logger }, options) {
+  const database = createDatabase(config.databaseUrl, logger);
+  const io = new SocketServer();
+  await seedDatabase({ config, database, clock, logger, io }, options).finally(
+    () => database.destroy(),
+  );
+}
+
 async function printAddresses({ config, database }, mailCatcher) {
   const emails = [
     ...(await database('users').pluck('email')),
@@ -38,7 +49,6 @@ async function printAddresses({ config, database }, mailCatcher) {
   console.log(
     [
       `API           ${config.publicUrl}`,
-      `Back office   ${config.publicUrl}/admin/`,
       `Mail catcher  ${mailCatcher.inboxUrl}`,
       'Test logins',
       ...loginLines,
@@ -56,7 +66,7 @@ await runCommand(async () => {
       process.env.DATABASE_URL || getLocalDatabaseUrl(defaultDatabaseName),
   });
   await prepareDatabase(databaseUrl);
-  await buildBackOffice();
+  const backOfficeBuild = buildBackOffice();
 
   const port = Number(process.env.PORT ?? 4000);
   const fakeProvider = await startFakeProvider({ port: port + 1 });
@@ -68,14 +78,20 @@ await runCommand(async () => {
     DATABASE_URL: databaseUrl,
     SMTP_URL: mailCatcher.smtpUrl,
   });
+  const adapters = createAdapters(config);
+  await runSeed(config, adapters, { withContent: !options.empty });
   const { context, stop } = await startServer({
     config,
-    adapters: createAdapters(config),
+    adapters,
     appOptions: { extraMiddleware: [allowPreviewOrigin] },
   });
-  await seedDatabase(context, { withContent: !options.empty });
   const teamReplies = startTeamReplies(context);
   await printAddresses(context, mailCatcher);
+  backOfficeBuild.then(isBuilt => {
+    if (isBuilt) {
+      console.log(`Back office   ${config.publicUrl}/admin/`);
+    }
+  });
 
   await stopOnSignal(async () => {
     teamReplies.stop();

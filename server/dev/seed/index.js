@@ -19,8 +19,7 @@ async function seedContent(context) {
   await seedMessages(context);
 }
 
-/** Adds the staff logins, and the sample content, to a database that has none. */
-export async function seedDatabase(context, { withContent }) {
+async function seedMissingData(context, { withContent }) {
   const { database } = context;
   if (!(await database('staff_users').first())) {
     await seedStaffUsers(context);
@@ -30,4 +29,14 @@ export async function seedDatabase(context, { withContent }) {
   if (withContent && !hasContent) {
     await seedContent(context);
   }
+}
+
+/**
+ * Adds the staff logins, and the sample content, to a database that has none.
+ * It is one transaction, so an interrupted seed runs again at the next start.
+ */
+export function seedDatabase(context, options) {
+  return context.database.transaction(transaction =>
+    seedMissingData({ ...context, database: transaction }, options),
+  );
 }

@@ -9,15 +9,18 @@ function buildPublication({ clock }, ageDays) {
   return { published: true, publishedAt, createdAt: publishedAt };
 }
 
-async function seedProject(context, entry) {
-  const { database, config } = context;
+function storeProjectImages(config, { domain, updates }) {
+  const hasUpdateImages = updates.some(update => update.imageCount);
+  return Promise.all([
+    storeArtwork(config, domain),
+    hasUpdateImages && storeArtwork(config, domain, { mirrored: true }),
+  ]);
+}
+
+async function seedProject(context, entry, [coverId, mirroredImageId]) {
+  const { database } = context;
   const { updates, ageDays, fundedPercent, ...fields } = entry;
   const today = getToday(context);
-  const [coverId, mirroredImageId] = await Promise.all([
-    storeArtwork(config, fields.domain),
-    updates.length > 0 &&
-      storeArtwork(config, fields.domain, { mirrored: true }),
-  ]);
   const [project] = await database('projects')
     .insert({
       ...fields,
@@ -41,5 +44,10 @@ async function seedProject(context, entry) {
 }
 
 export async function seedProjects(context) {
-  await Promise.all(PROJECT_CATALOG.map(entry => seedProject(context, entry)));
+  const imageIdsByProject = await Promise.all(
+    PROJECT_CATALOG.map(entry => storeProjectImages(context.config, entry)),
+  );
+  for (const [index, entry] of PROJECT_CATALOG.entries()) {
+    await seedProject(context, entry, imageIdsByProject[index]);
+  }
 }
