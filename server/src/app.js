@@ -8,6 +8,7 @@ import { createError } from './lib/errors.js';
 import { createRequestLogger } from './lib/logger.js';
 import { createValidationMiddleware } from './lib/requestValidation.js';
 import { registerStaticFiles } from './lib/staticFiles.js';
+import { refuseOversizedBody } from './lib/uploads.js';
 import { sendErrorPage } from './lib/webPages.js';
 import { registerApiRoutes, registerWebRoutes } from './routes.js';
 
@@ -62,6 +63,7 @@ export function createApp(
   app.use(
     createRequestLogger(logger),
     createSecurityHeaders(config),
+    refuseOversizedBody,
     compression(),
     ...extraMiddleware,
   );

@@ -6,18 +6,30 @@ export const OPENAPI_PATH = fileURLToPath(
 );
 
 // Express 5 parses `request.query` on every read, which would discard the
-// validator's defaults and type coercion.
+// validator's defaults and type coercion. An empty parameter counts as absent.
 function storeParsedQuery(request, response, next) {
+  const entries = Object.entries(request.query).filter(
+    ([, value]) => value !== '',
+  );
   Object.defineProperty(request, 'query', {
-    value: request.query,
+    value: Object.fromEntries(entries),
     writable: true,
   });
+  next();
+}
+
+// openapi.yaml lists no HEAD operation. Node still omits the response's body.
+function treatHeadAsGet(request, response, next) {
+  if (request.method === 'HEAD') {
+    request.method = 'GET';
+  }
   next();
 }
 
 export function createValidationMiddleware({ validateResponses }) {
   return [
     storeParsedQuery,
+    treatHeadAsGet,
     ...OpenApiValidator.middleware({
       apiSpec: OPENAPI_PATH,
       ajvFormats: { mode: 'full' },
