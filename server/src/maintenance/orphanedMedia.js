@@ -1,45 +1,56 @@
-import { mkdir, opendir, rm, stat } from 'node:fs/promises';
+import { mkdir, opendir, rm, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import { listContentImageIds } from '../content/imageReferences.js';
 import { addToInstant } from '../lib/dates.js';
 
 // A file is stored before the row that references it, and an editor may save a
-// report long after uploading its PDF.
+// form long after uploading its file.
 const GRACE_PERIOD_DAYS = 7;
 
-// `images` is absent: rich text and cached pages reference those by URL.
-const REFERENCE_BY_COLLECTION = {
-  photos: { tableName: 'users', column: 'photo_id' },
-  attachments: { tableName: 'messages', column: 'attachment_id' },
-  reports: { tableName: 'reports', column: 'file_id' },
-};
+const listColumnValues = (tableName, column) => database =>
+  database(tableName).whereNotNull(column).pluck(column);
 
-async function purgeDirectory(directory, { referencedIds, modifiedBefore }) {
+const COLLECTIONS = [
+  { name: 'photos', listIds: listColumnValues('users', 'photo_id') },
+  {
+    name: 'attachments',
+    listIds: listColumnValues('messages', 'attachment_id'),
+  },
+  { name: 'reports', listIds: listColumnValues('reports', 'file_id') },
+  // An editor can move an image between texts, so its grace period starts at
+  // the last run that found a reference, which its directory's mtime records.
+  { name: 'images', listIds: listContentImageIds, tracksLastUse: true },
+];
+
+async function purgeCollection(
+  { config, database, clock },
+  { name, listIds, tracksLastUse },
+) {
+  const now = clock.now();
+  const modifiedBefore = addToInstant(now, { days: -GRACE_PERIOD_DAYS });
+  const referencedIds = new Set(await listIds(database));
+  const directory = path.join(config.mediaDirectory, name);
   await mkdir(directory, { recursive: true });
-  for await (const { name } of await opendir(directory)) {
-    const id = path.parse(name).name;
-    if (referencedIds.has(id) || !z.guid().safeParse(id).success) {
-      continue;
-    }
-    const entryPath = path.join(directory, name);
-    if ((await stat(entryPath)).mtime < modifiedBefore) {
+  for await (const entry of await opendir(directory)) {
+    const id = path.parse(entry.name).name;
+    const entryPath = path.join(directory, entry.name);
+    if (referencedIds.has(id)) {
+      if (tracksLastUse) {
+        await utimes(entryPath, now, now);
+      }
+    } else if (
+      z.guid().safeParse(id).success &&
+      (await stat(entryPath)).mtime < modifiedBefore
+    ) {
       await rm(entryPath, { recursive: true, force: true });
     }
   }
 }
 
-/** Deletes the files that no row references, as left by a crash or a replaced report. */
-export async function purgeOrphanedMedia({ config, database, clock }) {
-  const modifiedBefore = addToInstant(clock.now(), {
-    days: -GRACE_PERIOD_DAYS,
-  });
-  for (const [collection, { tableName, column }] of Object.entries(
-    REFERENCE_BY_COLLECTION,
-  )) {
-    const ids = await database(tableName).whereNotNull(column).pluck(column);
-    await purgeDirectory(path.join(config.mediaDirectory, collection), {
-      referencedIds: new Set(ids),
-      modifiedBefore,
-    });
+/** Deletes the files that no row references: replaced, removed, never saved, or left by a crash. */
+export async function purgeOrphanedMedia(context) {
+  for (const collection of COLLECTIONS) {
+    await purgeCollection(context, collection);
   }
 }

@@ -24,6 +24,7 @@ async function storeOrphanedFiles() {
     await buildUploadPdf(),
   );
   return [
+    await storeOrphanedImage('images'),
     await storeOrphanedImage('photos'),
     await storeOrphanedImage('attachments'),
     getReportPath(server.config, fileId),
@@ -48,7 +49,7 @@ it('keeps recent uploads', async () => {
   expect(await listFilesAfterPurge(filePaths, { days: 6 })).toEqual(filePaths);
 });
 
-it('keeps referenced files and content images', async () => {
+it('keeps referenced files', async () => {
   const user = await createUserWithPhoto(server);
   const { attachmentId } = await createMessagingRecords(server, user.id);
   const { fileId } = await createPublishedReport(server);
@@ -56,7 +57,6 @@ it('keeps referenced files and content images', async () => {
     getImagePath(server.config, 'photos', user.photoId),
     getImagePath(server.config, 'attachments', attachmentId),
     getReportPath(server.config, fileId),
-    await storeOrphanedImage('images'),
   ];
 
   expect(await listFilesAfterPurge(filePaths, { days: 8 })).toEqual(filePaths);
