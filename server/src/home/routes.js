@@ -4,7 +4,6 @@ import { listNews } from '../news/repository.js';
 import { listFeaturedProjects } from '../projects/repository.js';
 import { serializeProjectSummary } from '../projects/serialization.js';
 
-const FEATURED_PROJECT_COUNT = 6;
 const LATEST_NEWS_COUNT = 3;
 const RECENT_DONATION_COUNT = 3;
 
@@ -13,7 +12,7 @@ export function registerHomeRoutes(router, context) {
 
   router.get('/home', async (request, response) => {
     const [projects, news, wall, donationTotals] = await Promise.all([
-      listFeaturedProjects(database, FEATURED_PROJECT_COUNT),
+      listFeaturedProjects(database),
       listNews(context, { limit: LATEST_NEWS_COUNT }),
       listWallEntries(database, { limit: RECENT_DONATION_COUNT }),
       getFoundationTotals(database),

@@ -1,6 +1,6 @@
 import { createFieldError } from './errors.js';
 
-function encodeCursor(values) {
+export function encodeCursor(values) {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 

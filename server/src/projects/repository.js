@@ -2,6 +2,8 @@ import { fetchPage } from '../lib/pagination.js';
 
 export const DONATABLE_STATUSES = ['planned', 'ongoing'];
 
+const FEATURED_PROJECT_COUNT = 6;
+
 const SUMMARY_COLUMNS = [
   'id',
   'title',
@@ -48,11 +50,11 @@ export function listProjects(database, options) {
 }
 
 /** Returns the featured projects, or the newest ones when none is featured. */
-export async function listFeaturedProjects(database, limit) {
+export async function listFeaturedProjects(database) {
   const projects = await selectPublishedProjects(database)
     .select('featured')
     .orderByRaw('featured DESC, published_at DESC, id DESC')
-    .limit(limit);
+    .limit(FEATURED_PROJECT_COUNT);
   return projects.filter(({ featured }) => featured === projects[0].featured);
 }
 
