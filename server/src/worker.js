@@ -48,8 +48,11 @@ async function runWorkerPool(context, pgPool, events) {
   const interrupted = new Promise(resolve => {
     events.once('interrupt', resolve);
     // A failed fetch may have locked a job that this pool never received. Only
-    // the end of the pool's heartbeats unlocks it.
-    events.once('worker:getJob:error', resolve);
+    // the end of the pool's heartbeats unlocks it, so the pool is replaced once
+    // the database responds again.
+    events.once('worker:getJob:error', () =>
+      events.once('worker:getJob:empty', resolve),
+    );
   });
   try {
     const runner = await run({

@@ -31,10 +31,17 @@ export function getImageUrl(config, collection, imageId) {
   );
 }
 
+/** Returns null for unreadable `bytes`. sharp throws synchronously for an empty buffer. */
+async function readMetadata(bytes) {
+  try {
+    return await sharp(bytes, { limitInputPixels: false }).metadata();
+  } catch {
+    return null;
+  }
+}
+
 async function validateImage(bytes, field) {
-  const metadata = await sharp(bytes, { limitInputPixels: false })
-    .metadata()
-    .catch(() => null);
+  const metadata = await readMetadata(bytes);
   if (!['jpeg', 'png'].includes(metadata?.format)) {
     throw createFieldError(
       field,
