@@ -42,6 +42,7 @@ export async function sendNotificationMail(context, notification, paragraphs) {
   const unsubscribeUrl = `${config.publicUrl}/web/unsubscribe/${kind}?token=${token}`;
   await sendMail(context, {
     to: email,
+    language,
     subject: t(`${kind}.title`),
     paragraphs: [t('mail.greeting', { fullName }), ...paragraphs],
     // Mail clients drop links with a custom scheme, so a web page forwards them.

@@ -30,6 +30,20 @@ describe('an unread reply', () => {
     expect(server.sentMail[0].html).not.toContain('<b>in</b>');
   });
 
+  test('is mailed in the language of the user', async () => {
+    await server
+      .database('users')
+      .where({ id: user.id })
+      .update({ language: 'fr' });
+    await runDelayedJobs(server);
+    expect(server.sentMail).toMatchObject([
+      {
+        subject: 'L’équipe vous a répondu',
+        html: expect.stringContaining('<html lang="fr">'),
+      },
+    ]);
+  });
+
   test('is not mailed once it is read', async () => {
     await markRepliesRead(server.context, user.id, {});
     await runDelayedJobs(server);
