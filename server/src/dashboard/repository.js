@@ -1,8 +1,6 @@
 import { addToDate, getToday } from '../lib/dates.js';
 import { EXPIRING_DAY_COUNT } from '../memberships/dates.js';
 
-const MONTH_COUNT = 12;
-
 export async function countOpenTasks(database) {
   const { rows } = await database.raw(`
     SELECT (SELECT count(*) FROM conversations WHERE unanswered) AS unanswered_count,
@@ -31,28 +29,4 @@ export async function countUsersByMembershipStatus(context) {
     { today, lastExpiringDate: addToDate(today, { days: EXPIRING_DAY_COUNT }) },
   );
   return rows[0];
-}
-
-/** Sums donations per month of the foundation's time zone, oldest first, net of refunds. */
-export async function sumDonationsByMonth(context) {
-  const lastMonth = `${getToday(context).slice(0, 7)}-01`;
-  const { rows } = await context.database.raw(
-    `SELECT CAST(month_start AS date) AS start_date, sums.*
-    FROM generate_series(CAST(:firstMonth AS timestamp), :lastMonth, '1 month') AS month_start,
-    LATERAL (
-      SELECT CAST(coalesce(sum(amount_minor) FILTER (WHERE currency = 'EUR'), 0) AS bigint) AS eur_minor,
-        CAST(coalesce(sum(amount_minor) FILTER (WHERE currency = 'XOF'), 0) AS bigint) AS xof_minor,
-        CAST(coalesce(sum(donation_count), 0) AS bigint) AS donation_count
-      FROM donation_interval_totals
-      WHERE started_at >= month_start AT TIME ZONE :timeZone
-        AND started_at < (month_start + interval '1 month') AT TIME ZONE :timeZone
-    ) sums
-    ORDER BY month_start`,
-    {
-      firstMonth: addToDate(lastMonth, { months: 1 - MONTH_COUNT }),
-      lastMonth,
-      timeZone: context.config.timeZone,
-    },
-  );
-  return rows;
 }

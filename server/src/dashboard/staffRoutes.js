@@ -1,8 +1,8 @@
+import { sumDonationsByMonth } from './monthlyDonations.js';
 import {
   countOpenTasks,
   countUsersByMembershipStatus,
   listMissingSetupSteps,
-  sumDonationsByMonth,
 } from './repository.js';
 
 export function registerStaffDashboardRoutes(router, context) {

@@ -5,8 +5,11 @@ export const XOF_PER_EUR = 655.957;
 const PARITY_MINOR = { EUR: 100_000n, XOF: 655_957n };
 const FRACTION_DIGITS = { EUR: 2, XOF: 0 };
 
-/** Converts a non-negative amount at the fixed parity, rounding half up. */
+/** Converts an amount at the fixed parity, rounding half away from zero. */
 export function convertAmount(amountMinor, sourceCurrency, targetCurrency) {
+  if (amountMinor < 0) {
+    return -convertAmount(-amountMinor, sourceCurrency, targetCurrency);
+  }
   const numerator = BigInt(amountMinor) * PARITY_MINOR[targetCurrency];
   const denominator = PARITY_MINOR[sourceCurrency];
   return Number((2n * numerator + denominator) / (2n * denominator));

@@ -98,7 +98,7 @@ describe('dashboard', () => {
     ]);
   });
 
-  it('leaves out refunds, unpaid donations and memberships', async () => {
+  it('subtracts refunds, and leaves out unpaid donations and memberships', async () => {
     const { id: paymentId } = await createDonation(server, {
       amountMinor: 10_000,
     });
@@ -107,7 +107,6 @@ describe('dashboard', () => {
       status: 'succeeded',
       refundedMinor: 9000,
     });
-    await createDonation(server, { status: 'refunded' });
     await createDonation(server, { status: 'pending' });
     await createMembershipPayment(server, {
       userId: (await createUser(server)).id,
@@ -116,6 +115,18 @@ describe('dashboard', () => {
       eurMinor: 1000,
       donationCount: 1,
     });
+  });
+
+  it('subtracts a refund from the month in which it was made', async () => {
+    const { id: paymentId } = await createDonation(server, {
+      amountMinor: 1000,
+      paidAt: '2027-02-10',
+    });
+    await applySettlement(server, { paymentId, status: 'refunded' });
+    expect((await readDashboard()).donationsByMonth.slice(-2)).toMatchObject([
+      { eurMinor: 1000 },
+      { eurMinor: -1000 },
+    ]);
   });
 
   it('shows an editor no money figures', async () => {
