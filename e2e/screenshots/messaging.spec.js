@@ -1,4 +1,6 @@
+import { stallRequests } from '../support/interceptRequests';
 import { describeInEachLanguage, expect, test } from '../support/screenshots';
+import { scrollToEnd } from '../support/scrollScreen';
 
 const MESSAGES_LINK = 'yiriwa://messages';
 const GRANTED = { notifications: 'granted' };
@@ -40,6 +42,34 @@ describeInEachLanguage(() => {
     });
     await getButton(page, translate('images.open')).click();
     await captureScreenshot('messages-attachment');
+  });
+
+  test('next pages', async ({
+    server,
+    page,
+    language,
+    openApp,
+    translate,
+    captureScreenshot,
+  }) => {
+    const session = await createSession(server, language);
+    await server.runFixture('createLongConversation', session.user.id);
+    await stallRequests(page, url => url.searchParams.has('cursor'));
+    const captureNextPage = async name => {
+      await expect(page.getByText('Well number 25').last()).toBeVisible();
+      await scrollToEnd(page);
+      await expect(
+        page.getByLabel(translate('loading')).last(),
+      ).toBeInViewport();
+      await captureScreenshot(`${name}-next-page`);
+    };
+
+    await openApp({ session, link: MESSAGES_LINK });
+    await captureNextPage('messages');
+
+    await openApp({ session, permissions: GRANTED });
+    await getButton(page, translate('messaging:inbox.title')).click();
+    await captureNextPage('notification-inbox');
   });
 
   test('writing', async ({
