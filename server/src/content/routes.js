@@ -1,8 +1,9 @@
 import { createFieldError } from '../lib/errors.js';
 import { getImageUrl, storeImage } from '../lib/images.js';
-import { MEGABYTE, readUpload } from '../lib/uploads.js';
+import { readUpload } from '../lib/uploads.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
 import { createStaffError } from '../staff/staffErrorCodes.js';
+import { MAX_IMAGE_BYTES } from './limits.js';
 import {
   createContent,
   deleteContent,
@@ -11,7 +12,6 @@ import {
   updateContent,
 } from './service.js';
 
-const MAX_IMAGE_BYTES = 20 * MEGABYTE;
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 // Constraints decide these cases, so that they also hold between concurrent requests.

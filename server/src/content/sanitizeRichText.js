@@ -15,6 +15,13 @@ function transformImage(tagName, { src, alt }) {
   };
 }
 
+// A relative link, such as a footnote's, leads nowhere in the app.
+function transformLink(tagName, { href }) {
+  return URL.canParse(href)
+    ? { tagName, attribs: { href } }
+    : { tagName: 'span', attribs: {} };
+}
+
 // Google Docs wraps a whole document in <b style="font-weight:normal">.
 function transformBold(tagName, { style = '' }) {
   return {
@@ -62,6 +69,7 @@ const OPTIONS = {
     'xml',
   ],
   transformTags: {
+    a: transformLink,
     b: transformBold,
     i: 'em',
     h1: 'h2',

@@ -5,6 +5,8 @@ import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
 import { keepValue, parseFields } from './parseFields.js';
 import { lockVersion } from './versions.js';
 
+const FIRST_VERSION = 1;
+
 /**
  * What distinguishes one kind of content from the others.
  *
@@ -90,25 +92,62 @@ export async function getContent(context, contentType, id) {
   );
 }
 
-export async function createContent(context, contentType, { staffUser, body }) {
+/** Returns the new row's id, or undefined when `body.clientRequestId` already created one. */
+async function insertContent(context, contentType, { staffUser, body }) {
   const { tableName, resourceType, enqueueNotifications } = contentType;
+  const { clientRequestId } = body;
   const columns = await parseColumns(context, contentType, body);
   const now = context.clock.now();
   const publishedAt = getFirstPublicationTime(now, body);
   return context.database.transaction(async transaction => {
-    const [{ id }] = await transaction(tableName)
-      .insert({ ...columns, publishedAt, createdAt: now, updatedAt: now })
+    const [row] = await transaction(tableName)
+      .insert({
+        ...columns,
+        clientRequestId,
+        publishedAt,
+        createdAt: now,
+        updatedAt: now,
+      })
+      .onConflict('clientRequestId')
+      .ignore()
       .returning('id');
+    if (!row) {
+      return undefined;
+    }
     if (publishedAt) {
-      await enqueueNotifications?.(transaction, id);
+      await enqueueNotifications?.(transaction, row.id);
     }
     await recordAuditEvent(transaction, staffUser, {
       action: publishedAt ? 'publish' : 'create',
       resourceType,
-      resourceId: id,
+      resourceId: row.id,
     });
-    return id;
+    return row.id;
   });
+}
+
+/** Returns the row's id. A retry after a lost response updates the first attempt's row. */
+export async function createContent(context, contentType, { staffUser, body }) {
+  const insertedId = await insertContent(context, contentType, {
+    staffUser,
+    body,
+  });
+  if (insertedId) {
+    return insertedId;
+  }
+  const { id } = requireRecord(
+    await context
+      .database(contentType.tableName)
+      .where({ clientRequestId: body.clientRequestId })
+      .first('id'),
+    contentType.resourceType,
+  );
+  await updateContent(context, contentType, {
+    staffUser,
+    id,
+    body: { ...body, version: FIRST_VERSION },
+  });
+  return id;
 }
 
 export async function updateContent(

@@ -1,6 +1,6 @@
 import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
-import { recordAuditEvent } from '../staff/auditLog.js';
+import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
 import { selectWallEntries } from './wall.js';
 
 const CONDITION_BY_VIEW = {
@@ -13,24 +13,32 @@ const selectEntriesForReview = database =>
   selectWallEntries(database).select('hiddenFromWall', 'flagCount');
 
 function getReviewAction(entry, hiddenFromWall) {
-  if (hiddenFromWall) {
-    return 'hide';
+  if (hiddenFromWall === entry.hiddenFromWall) {
+    return 'dismissFlags';
   }
-  return entry.hiddenFromWall ? 'restore' : 'dismissFlags';
+  return hiddenFromWall ? 'hide' : 'restore';
 }
 
-async function reviewWallEntry(transaction, staffUser, { id, hiddenFromWall }) {
+/** An absent `hiddenFromWall` only dismisses the flags, so it cannot undo a colleague's decision. */
+async function reviewWallEntry(transaction, staffUser, review) {
+  const { id } = review;
   const entry = requireRecord(
-    await selectEntriesForReview(transaction).where('donations.id', id).first(),
+    await selectEntriesForReview(transaction)
+      .where('donations.id', id)
+      .forNoKeyUpdate('donations')
+      .first(),
     'Wall entry',
   );
+  const hiddenFromWall = review.hiddenFromWall ?? entry.hiddenFromWall;
   const changes = { hiddenFromWall, flagCount: 0 };
-  await transaction('donations').where({ id }).update(changes);
-  await recordAuditEvent(transaction, staffUser, {
-    action: getReviewAction(entry, hiddenFromWall),
-    resourceType: 'wallEntry',
-    resourceId: id,
-  });
+  if (listChangedFields(entry, changes).length > 0) {
+    await transaction('donations').where({ id }).update(changes);
+    await recordAuditEvent(transaction, staffUser, {
+      action: getReviewAction(entry, hiddenFromWall),
+      resourceType: 'wallEntry',
+      resourceId: id,
+    });
+  }
   return { ...entry, ...changes };
 }
 

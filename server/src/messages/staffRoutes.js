@@ -1,4 +1,5 @@
-import { MEGABYTE, readUpload } from '../lib/uploads.js';
+import { MAX_IMAGE_BYTES } from '../content/limits.js';
+import { readUpload } from '../lib/uploads.js';
 import { sendAttachment } from './attachments.js';
 import { parseMessage } from './payloads.js';
 import { fetchMessagePage } from './repository.js';
@@ -10,7 +11,7 @@ import {
   setConversationUnanswered,
 } from './staffService.js';
 
-const IMAGE_UPLOAD = { field: 'image', maxBytes: 20 * MEGABYTE };
+const IMAGE_UPLOAD = { field: 'image', maxBytes: MAX_IMAGE_BYTES };
 
 const getTarget = ({ staffUser, params }) => ({
   staffUser,

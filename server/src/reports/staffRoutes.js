@@ -1,15 +1,15 @@
+import { MAX_REPORT_BYTES } from '../content/limits.js';
 import { parseFields } from '../content/parseFields.js';
 import { registerContentRoutes } from '../content/routes.js';
 import { requireUploadedFile } from '../content/uploadedFiles.js';
 import { createFieldError } from '../lib/errors.js';
 import { parseRequiredText } from '../lib/text.js';
-import { MEGABYTE, readUpload } from '../lib/uploads.js';
+import { readUpload } from '../lib/uploads.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
 import { getReportPath, storeReportFile } from './files.js';
 
 const UPLOAD_PATH = '/staff/report-files';
 const FILE_URL_PATTERN = /\/staff\/report-files\/([0-9a-f-]{36})$/;
-const MAX_REPORT_BYTES = 50 * MEGABYTE;
 // PDF readers look for the header and the end marker within this many bytes of each end.
 const PDF_MARKER_RANGE = 1024;
 

@@ -109,7 +109,7 @@ export async function updateStaffUser(
   { fullName, role, disabled, password, resetTotp },
 ) {
   const fields = {
-    fullName: fullName && normalizeText(fullName),
+    fullName: fullName === undefined ? undefined : normalizeText(fullName),
     role,
     disabled,
   };

@@ -54,6 +54,21 @@ describe.each([
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
+  it('is created once when its request is repeated', async () => {
+    const body = { ...fields, published: true, clientRequestId: 'request-1' };
+    await createContent(path, body);
+    await createContent(path, { ...body, title: 'Corrected' });
+    expect(await listPublicTitles()).toEqual(['Corrected']);
+  });
+
+  it('keeps a later edit when its first request is repeated', async () => {
+    const body = { ...fields, clientRequestId: 'request-1' };
+    await patchContent(path, await createContent(path, body), {
+      title: 'Edited',
+    }).expect(200);
+    expect((await postContent(path, body)).body.code).toBe('version_conflict');
+  });
+
   it('refuses a blank title', async () => {
     expect(
       (await postContent(path, { ...fields, title: ' ' })).body.fieldErrors,

@@ -13,6 +13,7 @@ it.each([
     '<p>Text</p>',
   ],
   ['a script link', '<a href="javascript:run()">Text</a>', '<a>Text</a>'],
+  ['a footnote link', '<p>Text<a href="#_ftn1">[1]</a></p>', '<p>Text[1]</p>'],
   [
     'an image on another host',
     '<p>Text</p><img src="https://example.org/pixel.png">',

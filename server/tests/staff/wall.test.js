@@ -54,7 +54,7 @@ it('changes no total when hiding', async () => {
   ).toBe(2500);
 });
 
-it.each([true, false])(
+it.each([true, false, undefined])(
   'clears the flags with hiddenFromWall %s',
   async hiddenFromWall => {
     const donation = await createDonation(server);
@@ -63,6 +63,24 @@ it.each([true, false])(
     expect(await listStaffIds('flagged')).toEqual([]);
   },
 );
+
+it('leaves an entry hidden when a colleague only dismisses its flags', async () => {
+  const donation = await createDonation(server);
+  await reviewEntry(donation, true);
+  await reviewEntry(donation, undefined);
+  expect(await listPublicIds()).toEqual([]);
+});
+
+it('audits each decision once', async () => {
+  const donation = await createDonation(server);
+  await flagEntry(donation);
+  for (const hiddenFromWall of [undefined, true, true, false]) {
+    await reviewEntry(donation, hiddenFromWall);
+  }
+  expect(
+    await server.database('audit_events').orderBy('createdAt').pluck('action'),
+  ).toEqual(['dismissFlags', 'hide', 'restore']);
+});
 
 it('ignores a flag on a hidden entry', async () => {
   const donation = await createDonation(server);
