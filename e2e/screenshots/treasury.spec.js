@@ -51,7 +51,7 @@ describeInEachLanguage(() => {
     await captureScreenshot('transfer-sender-invalid');
 
     await openApp();
-    await expect(page.getByText(/YW-\d{4}/)).toBeVisible();
+    await expect(page.getByText(/YW.\d{4}/)).toBeVisible();
     await captureScreenshot('home-waiting-transfer');
 
     await getText('waiting.title').click();

@@ -16,6 +16,7 @@ import { useTransfer } from '../../hooks/useTransfer';
 import { radii } from '../../theme';
 import { AccountCard } from './AccountCard';
 import { CancelTransferButton } from './CancelTransferButton';
+import { formatInlineReference } from './formatInlineReference';
 import { SenderDetails } from './SenderDetails';
 import { TransferSummary } from './TransferSummary';
 
@@ -97,7 +98,7 @@ export const TransferInstructionsScreen = ({ navigation, route }) => {
                 tone="neutral"
                 title={t('cancel.doneTitle')}
                 message={t('cancel.doneMessage', {
-                  reference: transfer.transferReference,
+                  reference: formatInlineReference(transfer),
                 })}
               />
             )}

@@ -9,6 +9,7 @@ import {
   useStoredTransferIds,
   useWaitingMembershipTransfers,
 } from '../../hooks/useTransfer';
+import { formatInlineReference } from './formatInlineReference';
 
 /** `payment` is undefined until it has loaded. */
 const WaitingTransferRow = ({ paymentId, payment }) => {
@@ -22,7 +23,7 @@ const WaitingTransferRow = ({ paymentId, payment }) => {
       title={t('waiting.title')}
       subtitle={
         payment
-          ? `${formatMoney(payment.amountMinor, payment.currency)} · ${payment.transferReference}`
+          ? `${formatMoney(payment.amountMinor, payment.currency)} · ${formatInlineReference(payment)}`
           : t('waiting.open')
       }
       onPress={() => navigation.navigate('TransferInstructions', { paymentId })}
