@@ -17,6 +17,8 @@ const isApiResponse = ({ status, data }) => {
 /**
  * Creates the axios instance that services call. A request resolves with the axios
  * response, or rejects with an ApiError (with axios's CanceledError when aborted).
+ * Set `endsSession` in the config of a request that ends the session on the server:
+ * the socket or a 401 may sign the user out before its response arrives.
  */
 export const createApiClient = ({
   serverUrl,
@@ -68,7 +70,8 @@ export const createApiClient = ({
     onReachabilityChange(true);
 
     // This check precedes the 401 check: a 401 ends only the session that received it.
-    if (token && token !== getToken()) {
+    const isExpectedSignOut = config.endsSession && !getToken();
+    if (token && token !== getToken() && !isExpectedSignOut) {
       throw new ApiError({
         code: 'session_changed',
         message: `The session that requested ${config.url} has ended`,

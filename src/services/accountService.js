@@ -26,13 +26,17 @@ export const changePassword = (apiClient, { currentPassword, newPassword }) =>
   apiClient.post('/me/password', { currentPassword, newPassword });
 
 export const deleteAccount = (apiClient, password) =>
-  apiClient.delete('/me', { data: { password } });
+  apiClient.delete('/me', { data: { password }, endsSession: true });
 
 export const requestErasure = (apiClient, email) =>
   apiClient.post('/erasure-requests', { email });
 
 export const confirmErasure = (apiClient, { email, code }) =>
-  apiClient.post('/erasure-requests/confirm', { email, code });
+  apiClient.post(
+    '/erasure-requests/confirm',
+    { email, code },
+    { endsSession: true },
+  );
 
 export const fetchMyPaymentsPage = async (
   apiClient,

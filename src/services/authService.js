@@ -22,10 +22,10 @@ export const confirmPasswordReset = async (
   apiClient,
   { email, code, password },
 ) => {
-  const response = await apiClient.post('/auth/reset/confirm', {
-    email,
-    code,
-    password,
-  });
+  const response = await apiClient.post(
+    '/auth/reset/confirm',
+    { email, code, password },
+    { endsSession: true },
+  );
   return response.data;
 };
