@@ -123,3 +123,19 @@ test("erasing the signed-in user's address signs out", async () => {
 
   expect(await app.adapters.tokenStore.getToken()).toBeNull();
 });
+
+test('Delete account leads to the erasure that also covers guest donations', async () => {
+  const user = await server.runFixture('createUser');
+  await server.runFixture('createDonation', { payerEmail: user.email });
+  await renderAsUser(server, user);
+  await pressButton('Delete account');
+
+  await pressButton('Erase everything with a code');
+  await pressButton('Send me a code');
+  await enterMailedCode(server, user.email);
+  await pressButton('Erase my data for good');
+
+  await expectText('Your data is erased');
+  const wall = await fetchJson(server, '/donations/wall');
+  expect(wall.items).toMatchObject([{ displayName: null }]);
+});

@@ -19,6 +19,7 @@ const openProfile = async (fixtureName = 'createUser') => {
   await pressButton('Profile');
   return {
     adapters,
+    headers: user.headers,
     fetchProfile: () => fetchJson(server, '/me', user.headers),
   };
 };
@@ -63,6 +64,24 @@ test('the profile saves a name, a country found by search and a local phone numb
   });
   await pressButton('Back');
   await expectText('Ɗemba Kɔnɛ');
+});
+
+test('saving one field keeps what another device changed meanwhile', async () => {
+  const { headers, fetchProfile } = await openProfile();
+  await fetch(`${server.url}/me`, {
+    method: 'PATCH',
+    headers: { ...headers, 'Content-Type': 'application/json' },
+    body: JSON.stringify({ phone: '+221771234567' }),
+  });
+  await fillFields({ City: 'Thiès' });
+
+  await pressButton('Save');
+
+  await expectText('Profile saved');
+  expect(await fetchProfile()).toMatchObject({
+    phone: '+221771234567',
+    city: 'Thiès',
+  });
 });
 
 test('a phone number that the server refuses keeps its text, with the error', async () => {

@@ -20,6 +20,14 @@ const CREDENTIALS = {
   password: 'a long passphrase',
 };
 
+const PRIVACY_PAGE = {
+  slug: 'privacy',
+  language: 'en',
+  title: 'Your privacy',
+  body: '<p>We collect little.</p>',
+  updatedAt: '2027-01-04T09:00:00.000Z',
+};
+
 const openAsVisitor = async (routeName, routes) => {
   const { app, server } = await renderWithRoutes(routes, { session: null });
   await app.navigate(routeName);
@@ -52,7 +60,9 @@ test('the first invalid field takes focus', async () => {
 });
 
 test('Create account links to the privacy policy and keeps the typed text', async () => {
-  const { app } = await openAsVisitor('CreateAccount');
+  const { app } = await openAsVisitor('CreateAccount', {
+    'GET /pages/privacy': PRIVACY_PAGE,
+  });
   await fillFields({ 'Full name': 'Fatou Ba' });
 
   await pressButton('Privacy policy');
@@ -63,6 +73,25 @@ test('Create account links to the privacy policy and keeps the typed text', asyn
   });
   await pressButton('Back');
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Fatou Ba');
+});
+
+test('an unpublished legal page gets no link', async () => {
+  await openAsVisitor('CreateAccount', { 'GET /pages/privacy': PRIVACY_PAGE });
+
+  await waitFor(() => expect(screen.queryByText(/^Terms/)).toBeNull());
+  expect(screen.getByText('Privacy policy')).toBeOnTheScreen();
+});
+
+test('a code received earlier is entered without requesting another', async () => {
+  const { server } = await openAsVisitor('ResetPassword');
+  await pressButton('I already have a code');
+  await expectText('This field is required.');
+  await fillFields({ 'E-mail': CREDENTIALS.email });
+
+  await pressButton('I already have a code');
+
+  expect(await screen.findByLabelText('8-digit code')).toBeOnTheScreen();
+  expect(server.getRequests('POST /auth/reset')).toEqual([]);
 });
 
 test('a refusal that names no field shows above the button, and the values stay', async () => {

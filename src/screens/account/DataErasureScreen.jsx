@@ -13,6 +13,7 @@ import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
 import { EmailField } from '../auth/CredentialFields';
+import { ExistingCodeLink } from '../auth/ExistingCodeLink';
 import { LegalLinks } from '../auth/LegalLinks';
 import { MailedCodeField } from '../auth/MailedCodeField';
 import { ErasureStatement } from './ErasureStatement';
@@ -67,7 +68,10 @@ const ErasureForm = ({ onErased }) => {
             onChangeEmail={() => setIsCodeSent(false)}
           />
         ) : (
-          <EmailField />
+          <>
+            <EmailField />
+            <ExistingCodeLink onContinue={() => setIsCodeSent(true)} />
+          </>
         )}
       </Card>
       {isCodeSent && (

@@ -46,6 +46,13 @@ export const DeleteAccountScreen = ({ navigation }) => {
     >
       <Notice tone="warning" message={t('statement.irreversible')} />
       <ErasureStatement />
+      <Notice
+        message={t('deleteAccount.guestDonations')}
+        action={{
+          label: t('deleteAccount.eraseByCode'),
+          onPress: () => navigation.replace('DataErasure'),
+        }}
+      />
       <Card>
         <PasswordField nextRef={confirmationRef} />
         <ChainedField

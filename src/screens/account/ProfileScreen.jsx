@@ -22,6 +22,14 @@ const buildFormValues = ({ fullName, phone, country, city }) => ({
   city: city ?? '',
 });
 
+// The stored profile may be stale, so an untouched field must not overwrite the server's.
+const selectChangedValues = (values, initialValues) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== initialValues[name],
+    ),
+  );
+
 export const ProfileScreen = () => {
   const { t } = useTranslation('accounts');
   const { user } = useSession();
@@ -34,7 +42,9 @@ export const ProfileScreen = () => {
     initialValues: buildFormValues(user),
     rules: { fullName, phone, city },
     onSubmit: async values => {
-      const savedUser = await updateProfile.mutateAsync(values);
+      const savedUser = await updateProfile.mutateAsync(
+        selectChangedValues(values, form.initialValues),
+      );
       form.resetForm({ values: buildFormValues(savedUser) });
       showToast(t('profile.saved'));
     },

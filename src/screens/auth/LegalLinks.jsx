@@ -3,28 +3,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { usePage } from '../../hooks/usePages';
 import { spacing } from '../../theme';
 
 const PAGE_SLUGS = ['privacy', 'terms'];
 
-export const LegalLinks = () => {
+/** Renders nothing when the server reports that staff have not published the page. */
+const LegalLink = ({ slug }) => {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
+  const isUnpublished = usePage(slug).error?.code === 'not_found';
 
-  return (
-    <View style={styles.links}>
-      {PAGE_SLUGS.map(slug => (
-        <Button
-          key={slug}
-          variant="link"
-          size="small"
-          label={t(`legal.${slug}`)}
-          onPress={() => navigation.navigate('PageDetail', { slug })}
-        />
-      ))}
-    </View>
+  return isUnpublished ? null : (
+    <Button
+      variant="link"
+      size="small"
+      label={t(`legal.${slug}`)}
+      onPress={() => navigation.navigate('PageDetail', { slug })}
+    />
   );
 };
+
+export const LegalLinks = () => (
+  <View style={styles.links}>
+    {PAGE_SLUGS.map(slug => (
+      <LegalLink key={slug} slug={slug} />
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
   links: {

@@ -8,6 +8,7 @@ import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { AuthScreen } from './AuthScreen';
 import { EmailField, NewPasswordField } from './CredentialFields';
+import { ExistingCodeLink } from './ExistingCodeLink';
 import { MailedCodeField } from './MailedCodeField';
 import { useLeaveOnSignIn } from './useLeaveOnSignIn';
 
@@ -46,6 +47,11 @@ export const ResetPasswordScreen = ({ route }) => {
           : t('reset.subtitle')
       }
       submitLabel={t(isCodeSent ? 'changePassword.submit' : 'code.send')}
+      link={
+        !isCodeSent && (
+          <ExistingCodeLink onContinue={() => setIsCodeSent(true)} />
+        )
+      }
     >
       {isCodeSent ? (
         <>
