@@ -9,12 +9,12 @@ export function registerMembershipRoutes(router, context) {
   });
 
   router.get('/membership/plans', async (request, response) => {
-    const items = await listPlans(context, {
+    const page = await listPlans(context, {
+      ...request.query,
       user: request.user,
-      currency: request.query.currency,
       language: getRequestLanguage(request),
     });
-    response.json({ items, nextCursor: null });
+    response.json(page);
   });
 
   router.get('/membership/card', async (request, response) => {

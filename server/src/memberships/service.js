@@ -1,4 +1,5 @@
 import { countDaysBetween, getToday } from '../lib/dates.js';
+import { fetchPage } from '../lib/pagination.js';
 import { calculatePaidPeriod, getMembershipStatus } from './dates.js';
 import { findLatestPeriod } from './periods.js';
 
@@ -17,12 +18,12 @@ export async function getMembership(context, user) {
 }
 
 /** `user` is undefined for a visitor, whose membership would start today. */
-export async function listPlans(context, { user, currency, language }) {
-  const plans = await context
-    .database('membership_plans')
-    .orderBy(['sort_order', 'id']);
+export function listPlans(
+  context,
+  { user, currency, language, cursor, limit },
+) {
   const isFrench = language === 'fr';
-  return plans.map(plan => ({
+  const serializePlan = plan => ({
     id: plan.id,
     name: isFrench ? plan.nameFr : plan.nameEn,
     description: isFrench ? plan.descriptionFr : plan.descriptionEn,
@@ -33,5 +34,12 @@ export async function listPlans(context, { user, currency, language }) {
       paidDate: getToday(context),
       durationMonths: plan.durationMonths,
     }).endDate,
-  }));
+  });
+  return fetchPage(context.database('membership_plans'), {
+    cursor,
+    limit,
+    orderBy: { sortOrder: 'sort_order', id: 'id' },
+    direction: 'asc',
+    mapRow: serializePlan,
+  });
 }

@@ -66,6 +66,19 @@ test('a visitor sees both plans in euros, ending a year from today', async () =>
   ]);
 });
 
+test('plans take limit and cursor like every list', async () => {
+  const listPlans = query => server.api.get('/membership/plans').query(query);
+  const { body: firstPage } = await listPlans({ limit: 1 });
+
+  const { body } = await listPlans({ limit: 1, cursor: firstPage.nextCursor });
+
+  expect(firstPage.items).toMatchObject([{ name: 'Standard annual' }]);
+  expect(body).toMatchObject({
+    items: [{ name: 'Reduced annual' }],
+    nextCursor: null,
+  });
+});
+
 test('plans follow the requested currency and language', async () => {
   const { body } = await server.api
     .get('/membership/plans?currency=XOF')
