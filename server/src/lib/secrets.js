@@ -9,9 +9,12 @@ export function hashToken(token) {
   return createHash('sha256').update(token).digest('base64url');
 }
 
-/** Hashes with Argon2id, the library's default algorithm. */
+/**
+ * Hashes with Argon2id, the library's default algorithm. The password is in NFC,
+ * since keyboards encode the same accented letter in different ways.
+ */
 export function hashPassword(password) {
-  return hash(password);
+  return hash(password.normalize('NFC'));
 }
 
 /**
@@ -23,5 +26,5 @@ export async function verifyPassword(passwordHash, password) {
     await hash(password);
     return false;
   }
-  return verify(passwordHash, password);
+  return verify(passwordHash, password.normalize('NFC'));
 }

@@ -63,6 +63,13 @@ test('a password is never trimmed', async () => {
   await postLogin(server, { ...ACCOUNT, password }).expect(200);
 });
 
+test('a password matches whichever way its accents are encoded', async () => {
+  const password = 'été à Thiès';
+  await postRegistration({ password: password.normalize('NFD') });
+
+  await postLogin(server, { ...ACCOUNT, password }).expect(200);
+});
+
 test('the password is stored with Argon2id and the token as a hash', async () => {
   const { body } = await postRegistration();
 
