@@ -28,8 +28,8 @@ const generateCode = () =>
   String(randomInt(10 ** DIGIT_COUNT)).padStart(DIGIT_COUNT, '0');
 
 /**
- * Replaces the code of a normalized `email` and `purpose`. It does the same work
- * for every address: only the job looks the account up.
+ * Replaces the code of a normalized `email` and `purpose`, and returns its row id.
+ * It does the same work for every address: only the job looks the account up.
  */
 export async function requestMailedCode(
   { database, clock },
@@ -37,7 +37,7 @@ export async function requestMailedCode(
 ) {
   await consumeRateLimit(database, CODE_REQUESTS_PER_CLIENT, ipAddress);
   await consumeRateLimit(database, CODE_REQUESTS_PER_ADDRESS, email);
-  await database.transaction(async transaction => {
+  return database.transaction(async transaction => {
     const [{ id }] = await transaction('mailed_codes')
       .insert({
         email,
@@ -56,7 +56,12 @@ export async function requestMailedCode(
       { mailedCodeId: id },
       { jobKey: `mailed_code:${id}`, priority: JOB_PRIORITY },
     );
+    return id;
   });
+}
+
+export function findMailedCode(database, filter) {
+  return database('mailed_codes').where(filter).first();
 }
 
 /** Returns the key of the mail's text, or null when there is no password to set. */
@@ -74,9 +79,7 @@ async function selectMailKey(database, { email, purpose }) {
 /** Generates the code here, so that it is never stored in clear, not even in the queue. */
 export async function sendMailedCode(context, { mailedCodeId }) {
   const { database, clock } = context;
-  const mailedCode = await database('mailed_codes')
-    .where({ id: mailedCodeId })
-    .first();
+  const mailedCode = await findMailedCode(database, { id: mailedCodeId });
   const mailKey = mailedCode && (await selectMailKey(database, mailedCode));
   if (!mailKey) {
     return;

@@ -1,4 +1,5 @@
-import { requestMailedCode } from '../accounts/mailedCodes.js';
+import { z } from 'zod';
+import { findMailedCode, requestMailedCode } from '../accounts/mailedCodes.js';
 import { getRequestLanguage, getTranslator, LANGUAGES } from '../lib/i18n.js';
 import { compileTemplate } from '../lib/templates.js';
 import { isValidEmail, normalizeEmail } from '../lib/text.js';
@@ -9,6 +10,8 @@ const TEMPLATE_BY_STEP = {
   request: compileTemplate(new URL('templates/request.hbs', import.meta.url)),
   confirm: compileTemplate(new URL('templates/confirm.hbs', import.meta.url)),
 };
+
+const idSchema = z.uuid();
 
 // Forms bypass the OpenAPI validator, so a field may be missing or repeated.
 function readForm(request) {
@@ -29,7 +32,7 @@ function sendStep(response, step, { email, code, language }, errorCode) {
   const t = getTranslator(language, 'erasure');
   const text = t(step, { returnObjects: true, email });
   const error = errorCode && t(`errors.${errorCode}`);
-  response.status(errorCode ? 422 : 200).set('Cache-Control', 'no-store');
+  response.set('Cache-Control', 'no-store');
   sendWebPage(response, {
     language,
     title: text.title,
@@ -42,7 +45,7 @@ function requireValidEmail(request, response, next) {
   if (isValidEmail(form.email)) {
     next();
   } else {
-    sendStep(response, 'request', form, 'invalid_email');
+    sendStep(response.status(422), 'request', form, 'invalid_email');
   }
 }
 
@@ -53,8 +56,42 @@ export function registerErasureWebRoutes(router, context) {
 
   router.post('/erasure', requireValidEmail, async (request, response) => {
     const form = readForm(request);
-    await requestMailedCode(context, { ...form, purpose: 'erasure' });
-    sendStep(response, 'confirm', form);
+    try {
+      const id = await requestMailedCode(context, {
+        ...form,
+        purpose: 'erasure',
+      });
+      // A phone may reload the page on return from the mail app, and a repeated
+      // POST would replace the code. The id keeps the address out of the URL.
+      response.redirect(
+        303,
+        `/web/erasure/confirm?id=${id}&language=${form.language}`,
+      );
+    } catch (error) {
+      if (error.code !== 'rate_limited') {
+        throw error;
+      }
+      // The latest code may still be valid.
+      sendStep(
+        response.status(429).set(error.headers),
+        'confirm',
+        form,
+        error.code,
+      );
+    }
+  });
+
+  router.get('/erasure/confirm', async (request, response) => {
+    const form = readForm(request);
+    const { data: id = null } = idSchema.safeParse(request.query.id);
+    const mailedCode = await findMailedCode(context.database, {
+      id,
+      purpose: 'erasure',
+    });
+    sendStep(response, mailedCode ? 'confirm' : 'request', {
+      ...form,
+      email: mailedCode?.email,
+    });
   });
 
   router.post(
@@ -68,7 +105,7 @@ export function registerErasureWebRoutes(router, context) {
         if (!error.fieldErrors?.code) {
           throw error;
         }
-        return sendStep(response, 'confirm', form, error.fieldErrors.code);
+        return sendStep(response.status(422), 'confirm', form, 'invalid_code');
       }
       const t = getTranslator(form.language, 'erasure');
       sendNoticePage(response, {

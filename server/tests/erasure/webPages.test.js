@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { CODE_REQUESTS_PER_ADDRESS } from '../../src/accounts/limits.js';
 import { getProfile } from '../accounts/support.js';
 import { readMailedCode } from '../fixtures/memberships.js';
 import { createUser } from '../fixtures/users.js';
@@ -22,13 +23,49 @@ test.each([
 test('the forms erase an account with the mailed code', async () => {
   const user = await createUser(server);
   const email = user.email.toUpperCase();
-  await postForm('/web/erasure', { email }).expect(200);
+  await postForm('/web/erasure', { email }).expect(303);
   const code = await readMailedCode(server, user.email);
 
   const { text } = await postForm('/web/erasure/confirm', { email, code });
 
   expect(text).toContain('Your data is erased');
   await getProfile(server, user).expect(401);
+});
+
+test('the code form has a URL of its own, which sends no mail and omits the address', async () => {
+  const email = 'guest@example.org';
+  const { headers } = await postForm('/web/erasure?language=fr', { email });
+  await server.runJobs();
+
+  const { text } = await server.api.get(headers.location).expect(200);
+
+  await server.runJobs();
+  expect(server.sentMail).toHaveLength(1);
+  expect(headers.location).not.toContain('guest');
+  expect(text).toContain('Saisissez votre code');
+  expect(text).toContain(`value="${email}"`);
+});
+
+test.each(['', '?id=1', '?id=0b9c7a52-3d1e-4f6a-8b2c-5e4d3c2b1a09'])(
+  '/web/erasure/confirm%s without a request asks for the address',
+  async query => {
+    const { text } = await server.api.get(`/web/erasure/confirm${query}`);
+
+    expect(text).toContain('<h1>Erase your data</h1>');
+  },
+);
+
+test('past the request limit, the latest code can still be entered', async () => {
+  const fields = { email: 'guest@example.org' };
+  for (let count = 0; count < CODE_REQUESTS_PER_ADDRESS.points; count += 1) {
+    await postForm('/web/erasure', fields);
+  }
+
+  const { text, headers } = await postForm('/web/erasure', fields).expect(429);
+
+  expect(headers['retry-after']).toMatch(/^\d+$/);
+  expect(text).toContain('Too many codes were requested');
+  expect(text).toContain('name="code"');
 });
 
 test('a wrong code shows the form again, with the address kept', async () => {
