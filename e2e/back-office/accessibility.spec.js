@@ -8,6 +8,9 @@ const LIST_PATHS = [
   'reports',
   'pages',
   'users',
+  'payments',
+  'expenses',
+  'transfer-accounts',
   'members',
   'plans',
 ];
@@ -17,6 +20,9 @@ const OTHER_PATHS = [
   'settings',
   'audit-events',
   'account',
+  'payments/create',
+  'payment-reviews',
+  'totals',
   'members/create',
   'members/import',
 ];

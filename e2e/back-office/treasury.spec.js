@@ -132,3 +132,67 @@ test('an expense of a project is recorded', async ({
     /Solar pump.*A well in Thiès · Equipment.*1,250,000/,
   );
 });
+
+test('an edited expense stays in francs', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const { id } = await server.runFixture('createExpense', {
+    currency: 'XOF',
+    amountMinor: 50_000,
+  });
+  await openBackOffice(`/expenses/${id}`);
+  await expect(page.getByLabel('Amount')).toHaveValue('50000');
+  await page.getByLabel('Amount').fill('55 000');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('listitem')).toContainText('55,000 F CFA');
+});
+
+test('a card payment is refunded through the provider', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const { id } = await server.runFixture('createCheckoutDonation');
+  await openBackOffice(`/payments/${id}/show`);
+  await confirmAction(page, 'Refund');
+
+  await expect(page.getByRole('listitem').last()).toContainText(
+    /Refunded.*€25.00/,
+  );
+  expect(await server.runFixture('listCheckouts')).toMatchObject([
+    { status: 'refunded' },
+  ]);
+});
+
+test('on a phone, more filters open on request', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  await server.runFixture('createTransfer');
+  await server.runFixture('createDonation');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openBackOffice('/payments');
+  await expect(page.getByRole('listitem').first()).toBeInViewport();
+
+  await pressButton(page, 'More filters');
+  await chooseOption(page, 'Method', 'Transfer');
+
+  await expect(page.getByRole('listitem')).toHaveText([/Transfer/]);
+});
+
+test('deleting an edited expense does not ask to keep the edits', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const { id } = await server.runFixture('createExpense');
+  await openBackOffice(`/expenses/${id}`);
+  await page.getByLabel('Label').fill('Pump');
+  await confirmAction(page, 'Delete');
+
+  await expect(page.getByText('No expenses yet')).toBeVisible();
+});

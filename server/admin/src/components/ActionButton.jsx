@@ -15,6 +15,7 @@ import {
   useTranslate,
 } from 'react-admin';
 import { Trash2 } from 'react-feather';
+import { useFormContext } from 'react-hook-form';
 import { useApiMutation } from '../hooks/useApi.js';
 
 /**
@@ -113,6 +114,7 @@ export const DeleteRecordButton = ({
   const resource = useResourceContext();
   const { id } = useRecordContext();
   const redirect = useRedirect();
+  const form = useFormContext();
   return (
     <ActionButton
       label="ra.action.delete"
@@ -125,7 +127,11 @@ export const DeleteRecordButton = ({
       path={`${resource}/${id}`}
       method="DELETE"
       successMessage="common.deleted"
-      onSuccess={() => redirect(redirectTo ?? `/${resource}`)}
+      onSuccess={() => {
+        // Unsaved edits of a deleted record must not ask for confirmation.
+        form?.reset();
+        redirect(redirectTo ?? `/${resource}`);
+      }}
     />
   );
 };

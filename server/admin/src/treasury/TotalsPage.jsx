@@ -78,7 +78,11 @@ const Totals = ({ totals }) => {
                 record={total}
                 source="netMinor"
                 component="p"
-                sx={{ fontSize: 30, lineHeight: 1.4, fontWeight: 800 }}
+                sx={{
+                  fontSize: { xs: 22, sm: 30 },
+                  lineHeight: 1.4,
+                  fontWeight: 800,
+                }}
               />
               <Typography variant="body2">{describeTotal(total)}</Typography>
             </div>

@@ -1,8 +1,10 @@
-import { Box } from '@mui/material';
+import { Box, Button } from '@mui/material';
+import { useState } from 'react';
 import {
   DateInput,
   FilterLiveForm,
   SelectInput,
+  useListContext,
   useTranslate,
 } from 'react-admin';
 import { CheckCircle, CreditCard } from 'react-feather';
@@ -58,38 +60,58 @@ const PaymentRow = ({ record: payment }) => {
   );
 };
 
-const PaymentFilters = () => (
-  <>
-    <SearchFilter label="payments.search" />
-    <ChipFilter source="status" choices={STATUS_CHOICES} />
-    <Box sx={{ width: '100%' }}>
-      <FilterLiveForm>
-        <AutoGrid minWidth={150} rowGap={1.5}>
-          <SelectInput
-            source="method"
-            label="payments.method"
-            choices={METHOD_CHOICES}
-            {...FILTER_PROPS}
-          />
-          <SelectInput
-            source="kind"
-            label="payments.kind"
-            choices={KIND_CHOICES}
-            {...FILTER_PROPS}
-          />
-          <SelectInput
-            source="currency"
-            label="treasury.currency"
-            choices={CURRENCY_CHOICES}
-            {...FILTER_PROPS}
-          />
-          <DateInput source="from" label="treasury.from" {...FILTER_PROPS} />
-          <DateInput source="to" label="treasury.to" {...FILTER_PROPS} />
-        </AutoGrid>
-      </FilterLiveForm>
-    </Box>
-  </>
-);
+/** On a phone, the secondary filters stay collapsed until one is needed. */
+const PaymentFilters = () => {
+  const translate = useTranslate();
+  const { q, status, ...secondaryFilters } = useListContext().filterValues;
+  const [isOpened, setIsOpened] = useState(false);
+  const isExpanded = isOpened || Object.keys(secondaryFilters).length > 0;
+  return (
+    <>
+      <SearchFilter label="payments.search" />
+      <ChipFilter source="status" choices={STATUS_CHOICES} />
+      {!isExpanded && (
+        <Button
+          onClick={() => setIsOpened(true)}
+          sx={{ display: { sm: 'none' } }}
+        >
+          {translate('payments.moreFilters')}
+        </Button>
+      )}
+      <Box
+        sx={{
+          width: '100%',
+          display: { xs: isExpanded ? 'block' : 'none', sm: 'block' },
+        }}
+      >
+        <FilterLiveForm>
+          <AutoGrid minWidth={150} rowGap={1.5}>
+            <SelectInput
+              source="method"
+              label="payments.method"
+              choices={METHOD_CHOICES}
+              {...FILTER_PROPS}
+            />
+            <SelectInput
+              source="kind"
+              label="payments.kind"
+              choices={KIND_CHOICES}
+              {...FILTER_PROPS}
+            />
+            <SelectInput
+              source="currency"
+              label="treasury.currency"
+              choices={CURRENCY_CHOICES}
+              {...FILTER_PROPS}
+            />
+            <DateInput source="from" label="treasury.from" {...FILTER_PROPS} />
+            <DateInput source="to" label="treasury.to" {...FILTER_PROPS} />
+          </AutoGrid>
+        </FilterLiveForm>
+      </Box>
+    </>
+  );
+};
 
 export const PaymentList = () => (
   <ListPage

@@ -20,7 +20,7 @@ const PaymentSummary = ({ payment }) => {
         direction="row"
         sx={{ gap: 1.5, alignItems: 'center', flexWrap: 'wrap' }}
       >
-        <Typography sx={{ fontSize: 32, fontWeight: 800 }}>
+        <Typography sx={{ fontSize: { xs: 24, sm: 32 }, fontWeight: 800 }}>
           {formatMoney(payment.amountMinor, payment.currency)}
         </Typography>
         <StatusTag status={payment.status} />
