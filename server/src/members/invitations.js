@@ -40,7 +40,7 @@ export function inviteAllMembers({ database, clock }, staffUser) {
        ))`,
       [
         clock.now(),
-        selectUnclaimedUsers(transaction).select('id'),
+        selectUnclaimedUsers(transaction).select('id').forKeyShare(),
         TASK_NAME,
         BULK_JOB_PRIORITY,
       ],

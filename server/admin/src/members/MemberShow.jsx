@@ -1,5 +1,5 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
-import { useTranslate } from 'react-admin';
+import { useGetOne, useTranslate } from 'react-admin';
 import { Edit2, Printer } from 'react-feather';
 import { Link, useParams } from 'react-router-dom';
 import { gradientStyle } from '../components/gradientStyle.js';
@@ -7,7 +7,6 @@ import { Columns, Page } from '../components/Page.jsx';
 import { PersonAvatar } from '../components/PersonAvatar.jsx';
 import { QueryView } from '../components/StateView.jsx';
 import { StatusTag } from '../components/Tag.jsx';
-import { useApiQuery } from '../hooks/useApi.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { MemberAside } from './MemberAside.jsx';
 import { MemberHistory } from './MemberHistory.jsx';
@@ -78,7 +77,9 @@ const MemberActions = ({ member }) => {
 
 export const MemberShow = () => {
   const { id } = useParams();
-  const query = useApiQuery(`members/${id}`);
+  // The edit form shares this cache entry. A row cached by the list has no history.
+  const { data, error, refetch } = useGetOne('members', { id });
+  const query = { data: data?.periods && data, error, refetch };
   return (
     <Page
       title="members.title"
