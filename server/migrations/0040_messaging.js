@@ -24,6 +24,9 @@ export const up = knex =>
       UNIQUE (conversation_id, sequence),
       UNIQUE (conversation_id, sender_role, client_message_id)
     );
+    -- Makes the planner assume 1,000 messages per conversation. With the true
+    -- average it reads and sorts a whole conversation, however long, for one page.
+    ALTER TABLE messages ALTER conversation_id SET (n_distinct = -0.001);
     CREATE INDEX messages_unread_index ON messages (conversation_id, sender_role)
       WHERE read_at IS NULL;
 

@@ -5,10 +5,12 @@ export const up = knex =>
       LANGUAGE sql IMMUTABLE PARALLEL SAFE
       RETURN translate(lower(unaccent('unaccent', value)), 'ɔƆŋŊ', 'oonn');
 
-    CREATE INDEX users_sort_name_index ON users (fold_member_text(full_name), id);
+    -- Stored, because a search for a rare pair of frequent names reads every row.
+    ALTER TABLE users ADD sort_name text GENERATED ALWAYS AS (fold_member_text(full_name)) STORED;
+    CREATE INDEX users_sort_name_index ON users (sort_name, id);
     CREATE INDEX users_phone_index ON users (phone);
     CREATE INDEX users_search_index ON users USING gin (
-      fold_member_text(full_name) gin_trgm_ops,
+      sort_name gin_trgm_ops,
       email gin_trgm_ops,
       phone gin_trgm_ops,
       member_number gin_trgm_ops,
@@ -33,5 +35,6 @@ export const down = knex =>
   knex.raw(`
     DROP TABLE member_invitations, member_import_keys;
     DROP INDEX users_search_index, users_phone_index, users_sort_name_index;
+    ALTER TABLE users DROP sort_name;
     DROP FUNCTION fold_member_text;
   `);

@@ -30,7 +30,7 @@ export function registerStaticFiles(app, { mediaDirectory }) {
     '/media/images',
     serveImages(
       path.join(mediaDirectory, 'images'),
-      'public, max-age=31536000, immutable',
+      'public, max-age=31536000, s-maxage=86400, immutable',
     ),
   );
   // A shared cache could keep a photo after its owner deleted it.

@@ -6,7 +6,7 @@ import { selectMembers } from './queries.js';
 function selectLatestPlanName(database) {
   return database('membership_periods as periods')
     .leftJoin('membership_plans as plans', 'plans.id', 'periods.plan_id')
-    .where('periods.user_id', database.ref('members.id'))
+    .where('periods.user_id', database.ref('users.id'))
     .orderBy('periods.end_date', 'desc')
     .first('plans.name_en')
     .as('plan_name');

@@ -55,15 +55,9 @@ function filterByTerm(query, term) {
   );
 }
 
-/** Selects users rows, aliased `members`, that have `status` and every word of `q`. */
+/** Selects users rows that have `status` and every word of `q`. */
 export function selectMembers(database, { q = '', status, today }) {
-  const query = database
-    .select('members.*')
-    .from(
-      database('users')
-        .select('*', database.raw('fold_member_text(full_name) AS sort_name'))
-        .as('members'),
-    );
+  const query = database('users').select('users.*');
   if (status) {
     filterByStatus(query, status, today);
   }
