@@ -1,13 +1,17 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { usePayment } from './usePayment';
+import { isPaidStatus, usePayment } from './usePayment';
 
 export const POLL_INTERVAL_MS = 3_000;
 export const POLL_TIMEOUT_MS = 60_000;
 
+// A failed payment can still succeed, when the payer tries again at checkout.
+const shouldPoll = ({ data, error }) =>
+  !isPaidStatus(data?.status) && ![401, 404].includes(error?.status);
+
 /**
- * Polls a pending payment for POLL_TIMEOUT_MS. `restartPolling` and each return
+ * Polls an unpaid payment for POLL_TIMEOUT_MS. `restartPolling` and each return
  * to the foreground fetch at once and start a new period.
  */
 export const usePaymentPolling = paymentId => {
@@ -17,7 +21,7 @@ export const usePaymentPolling = paymentId => {
 
   const query = usePayment(paymentId, {
     refetchInterval: ({ state }) =>
-      isPolling && state.data?.status === 'pending' && POLL_INTERVAL_MS,
+      isPolling && shouldPoll(state) && POLL_INTERVAL_MS,
   });
   const { refetch } = query;
 

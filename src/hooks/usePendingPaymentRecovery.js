@@ -7,19 +7,33 @@ import { useRuntime } from './useRuntime';
 import { useStoredPayments } from './useStoredPayments';
 
 const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 /** A younger payment reopens its status screen at launch. */
 const RESUME_TIMEOUT_MS = 30 * MINUTE_MS;
-/** An older payment is no longer checked; its receipt still arrives by mail. */
-const CHECK_TIMEOUT_MS = 30 * 24 * 60 * MINUTE_MS;
+/**
+ * An older payment is no longer checked; its receipt still arrives by mail.
+ * A failed one can succeed for as long as its checkout page is open.
+ */
+const CHECK_TIMEOUT_MS_BY_STATUS = {
+  pending: 30 * DAY_MS,
+  failed: DAY_MS,
+};
 
 const isYoungerThan = ({ startedAtMs }, ageMs) =>
   Date.now() - startedAtMs < ageMs;
+
+const shouldCheck = payment =>
+  payment.status in CHECK_TIMEOUT_MS_BY_STATUS &&
+  isYoungerThan(payment, CHECK_TIMEOUT_MS_BY_STATUS[payment.status]);
+
+const isResumable = payment =>
+  payment.status === 'pending' && isYoungerThan(payment, RESUME_TIMEOUT_MS);
 
 const hasReachedCheckout = ({ status, checkoutUrl }) =>
   status !== 'pending' || Boolean(checkoutUrl);
 
 /**
- * Checks the stored pending payments at launch, in the foreground and on
+ * Checks the stored unpaid payments at launch, in the foreground and on
  * reconnection, and opens the Receipt of one that has succeeded.
  */
 export const usePendingPaymentRecovery = () => {
@@ -38,7 +52,7 @@ export const usePendingPaymentRecovery = () => {
 
     const recoverPayment = async (storedPayment, shouldResume) => {
       const { paymentId } = storedPayment;
-      // A failed request leaves the payment pending for the next check.
+      // A failed request leaves the payment for the next check.
       const payment = await syncPayment(paymentId).catch(() => null);
       if (!payment || !navigationRef.isReady() || isOnScreen(storedPayment)) {
         return;
@@ -54,16 +68,9 @@ export const usePendingPaymentRecovery = () => {
       const isLaunch = isLaunchRef.current;
       isLaunchRef.current = false;
       listPayments().forEach((payment, index) => {
-        if (
-          payment.status === 'pending' &&
-          isYoungerThan(payment, CHECK_TIMEOUT_MS) &&
-          !isOnScreen(payment)
-        ) {
+        if (shouldCheck(payment) && !isOnScreen(payment)) {
           const isLatest = index === 0;
-          recoverPayment(
-            payment,
-            isLaunch && isLatest && isYoungerThan(payment, RESUME_TIMEOUT_MS),
-          );
+          recoverPayment(payment, isLaunch && isLatest && isResumable(payment));
         }
       });
     };

@@ -68,3 +68,17 @@ test.each([
     screen.getByText('Your donation has been received.'),
   ).toBeOnTheScreen();
 });
+
+test('a failure that turns into a success leads to the Receipt', async () => {
+  const paymentGateway = await startPendingPayment();
+  paymentGateway.settlePayment('payment-1', 'failed');
+  await advanceClock(2 * POLL_INTERVAL_MS);
+  expect(screen.getByText('Payment failed')).toBeOnTheScreen();
+
+  paymentGateway.settlePayment('payment-1', 'succeeded');
+  await advanceClock(2 * POLL_INTERVAL_MS);
+
+  expect(
+    screen.getByText('Your donation has been received.'),
+  ).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { setAppState } from '../../support/appState';
 import { buildSession } from '../../support/createTestDevice';
@@ -97,6 +97,30 @@ test('a payment that fails and then succeeds leads to the Receipt', async () => 
   await emitReturnLink(app);
 
   expect(await screen.findByText('Thank you, Moussa')).toBeOnTheScreen();
+});
+
+test('a failed payment that succeeds while the app is closed leads to the Receipt', async () => {
+  const { app, settlePayment } = await startGuestPayment();
+  settlePayment('failed');
+  await emitReturnLink(app);
+  await screen.findByText('Payment failed');
+
+  await app.relaunch({ whileClosed: () => settlePayment('succeeded') });
+
+  expect(await screen.findByText('Thank you, Moussa')).toBeOnTheScreen();
+});
+
+test('a failure that was shown does not return at the next launch', async () => {
+  const { app, paymentGateway, settlePayment } = await startGuestPayment();
+  settlePayment('failed');
+  await emitReturnLink(app);
+  await screen.findByText('Payment failed');
+  paymentGateway.fetchCount = 0;
+
+  await app.relaunch();
+  await waitFor(() => expect(paymentGateway.fetchCount).toBe(1));
+
+  expect(app.getCurrentRoute().name).toBe('Home');
 });
 
 test('a success clears the form', async () => {
