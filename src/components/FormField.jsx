@@ -14,8 +14,9 @@ export const FormField = ({ name, errorValues, ...textFieldProps }) => {
     <TextField
       value={field.value}
       onChangeText={text => setValue(text)}
-      // Validating again on blur would erase an error that the server reported.
-      onBlur={() => setTouched(true, !error)}
+      // Forms validate on mount and on change. Validating on blur too would erase
+      // the errors that the server reported, in every field.
+      onBlur={() => setTouched(true, false)}
       error={touched && error ? getErrorMessage(error, errorValues) : undefined}
       {...textFieldProps}
     />

@@ -14,6 +14,7 @@ export const useServerForm = ({ initialValues, rules, onSubmit }) => {
 
   const form = useFormik({
     initialValues,
+    validateOnMount: true,
     validate: createFormValidator(z.object(rules)),
     onSubmit: async (values, { setErrors, setStatus, setTouched }) => {
       setStatus(undefined);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildSession } from '../../support/createTestDevice';
 import { buildProject } from '../../support/donationBuilders';
@@ -140,7 +140,7 @@ test('a project that fails to load disables Pay', async () => {
   expect(screen.getByRole('button', { name: 'Pay €25' })).toBeDisabled();
 });
 
-test('a field error from the server shows beside its field', async () => {
+const submitRefusedEmail = async () => {
   await renderDonateScreen({
     routes: {
       'POST /payments': buildErrorResponse(422, 'validation_failed', {
@@ -149,10 +149,21 @@ test('a field error from the server shows beside its field', async () => {
     },
   });
   await fillGuestDetails();
-
   await submitDonation();
-
   await screen.findByText('Enter a valid e-mail address.');
+};
+
+test('a field error from the server stays when the focus moves', async () => {
+  await submitRefusedEmail();
+
+  await fireEventAsync(getInput('Full name'), 'blur');
+
+  expect(screen.getByText('Enter a valid e-mail address.')).toBeOnTheScreen();
+});
+
+test('a field error from the server shows beside its field', async () => {
+  await submitRefusedEmail();
+
   expect(screen.queryByText('Confirm payment')).not.toBeOnTheScreen();
   expect(getInput('Full name')).toHaveDisplayValue('Moussa Sow');
 });

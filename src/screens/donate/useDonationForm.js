@@ -31,6 +31,7 @@ export const useDonationForm = ({ config, onSubmit }) => {
 
   const formik = useFormik({
     initialValues: buildInitialValues(currency, config, formatters),
+    validateOnMount: true,
     validate: createDonationValidator({
       limits: config.limits,
       accountRules,
