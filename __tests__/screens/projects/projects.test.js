@@ -121,6 +121,16 @@ test('a project shows its description, updates and donors', async () => {
   expect(screen.getByText('Moussa Sow')).toBeOnTheScreen();
 });
 
+test('a wall message is shown without its line breaks', async () => {
+  await renderProjectDetail({
+    recentDonations: [buildWallEntry({ publicMessage: 'Bravo\n\n\nà tous' })],
+  });
+
+  expect(
+    await screen.findByText('Bravo à tous', { normalizer: text => text }),
+  ).toBeOnTheScreen();
+});
+
 test('a project’s wall lists that project only', async () => {
   const { server } = await renderProjectDetail(
     { recentDonations: [buildWallEntry()] },

@@ -9,6 +9,9 @@ import { getDonationTargetName } from './getDonationTargetName';
 
 const NBSP = '\u00A0';
 
+// Line breaks would let one entry fill several screens of the wall.
+const joinLines = text => text.replace(/[\n\v\f\r\u2028\u2029]\s*/g, ' ');
+
 /** `action` is a 44 pt control, shown after the amount. */
 export const WallRow = ({ entry, showTarget = true, action, style }) => {
   const { t } = useTranslation('donations');
@@ -25,7 +28,7 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
       <View accessible style={styles.content}>
         <View style={[styles.headline, action && styles.actionClearance]}>
           <AppText variant="bodyStrong" style={styles.name}>
-            {displayName ?? t('common:anonymous')}
+            {joinLines(displayName ?? t('common:anonymous'))}
           </AppText>
           <AppText variant="bodyStrong" color="success">
             {formatMoney(amountMinor, currency)}
@@ -36,7 +39,7 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
         </AppText>
         {publicMessage ? (
           <View style={styles.message}>
-            <AppText>{publicMessage}</AppText>
+            <AppText>{joinLines(publicMessage)}</AppText>
           </View>
         ) : null}
       </View>
