@@ -24,9 +24,13 @@ async function deleteUser(transaction, user) {
 async function eraseRecords(transaction, userFilter) {
   // FOR UPDATE also blocks new rows that reference the user.
   const user = await transaction('users').where(userFilter).forUpdate().first();
-  const email = user?.email ?? userFilter.email ?? null;
-  await anonymizePayments(transaction, { userId: user?.id ?? null, email });
-  await transaction('mailed_codes').where({ email }).delete();
+  await anonymizePayments(transaction, {
+    userId: user?.id,
+    email: userFilter.email,
+  });
+  await transaction('mailed_codes')
+    .where({ email: userFilter.email ?? user?.email ?? null })
+    .delete();
   return user ? deleteUser(transaction, user) : { images: [], sessionIds: [] };
 }
 
@@ -43,14 +47,15 @@ async function erasePerson(context, userFilter, onErase) {
 }
 
 /**
- * Deletes an account, and anonymizes its payments and the guest payments of its
- * address. `onErase(transaction)` runs last in the same transaction.
+ * Deletes an account and anonymizes its payments. Guest payments with the same
+ * address stay, since registration does not verify who owns the address.
+ * `onErase(transaction)` runs last in the same transaction.
  */
 export function eraseUser(context, userId, { onErase } = {}) {
   return erasePerson(context, { id: userId }, onErase);
 }
 
-/** Like `eraseUser`, for a normalized `email` that may have no account. */
+/** Erases the account and the guest payments of a normalized `email` whose owner is verified. */
 export function eraseAddress(context, email, { onErase } = {}) {
   return erasePerson(context, { email }, onErase);
 }

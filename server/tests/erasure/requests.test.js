@@ -66,6 +66,16 @@ test('the address of a deleted account can register again', async () => {
     .expect(201);
 });
 
+test('deleting an account leaves the guest donations of its unverified address', async () => {
+  const payerEmail = 'guest@example.org';
+  await createDonation(server, { payerEmail, payerName: 'Moussa Sow' });
+  const user = await createUser(server, { email: payerEmail });
+
+  await deleteAccount(user).expect(204);
+
+  expect(await listWallNames()).toEqual(['Moussa Sow']);
+});
+
 test('a guest donor erases their donations and nobody else’s', async () => {
   const payerEmail = 'guest@example.org';
   await createDonation(server, { payerEmail, paidAt: '2027-01-02T10:00:00Z' });

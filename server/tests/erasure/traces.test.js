@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readMailedCode } from '../fixtures/memberships.js';
+import { createDonation } from '../fixtures/payments.js';
 import { createUserWithAllRecords } from '../fixtures/personalData.js';
 import { useTestServer } from '../support/useTestServer.js';
 import {
@@ -68,6 +69,20 @@ test('the search covers the job queue', async () => {
     tableName: 'graphile_worker._private_jobs',
     value,
   });
+});
+
+test('a confirmed erasure request also covers the guest payments of the address', async () => {
+  const publicMessage = 'Given as a guest';
+  await createDonation(server, {
+    payerName: user.fullName,
+    payerEmail: user.email,
+    publicMessage,
+  });
+
+  await eraseByMailedCode();
+
+  const values = [...user.personalValues, publicMessage];
+  expect(await findTraces(server.database, values)).toEqual([]);
 });
 
 describe.each([
