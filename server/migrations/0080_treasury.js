@@ -36,6 +36,8 @@ const STAFF_SEARCH = `
       || coalesce(' ' || sender_phone, '') || coalesce(' ' || replace(transaction_id, ' ', ''), '')
     )) STORED;
   CREATE INDEX payments_effective_at_index ON payments (effective_at, id);
+  CREATE INDEX payments_user_effective_at_index ON payments (user_id, effective_at, id)
+    WHERE user_id IS NOT NULL;
   CREATE INDEX payments_search_index ON payments USING gin (search_text gin_trgm_ops);
   CREATE INDEX payments_filter_index ON payments (method, status, kind, currency);
   CREATE INDEX payments_review_index ON payments (effective_at, id) WHERE review_reason IS NOT NULL;

@@ -16,6 +16,7 @@ const PAYMENTS = [
     status: 'failed',
     planName: 'Standard annual',
     createdAt: '2026-12-02T12:00:00.000Z',
+    paidAt: null,
   }),
 ];
 
@@ -35,6 +36,15 @@ test('payments are listed by month with their type, date, amount and status', as
       name: 'Membership, Standard annual · 2 Dec, €25.00, Failed',
     }),
   ).toBeOnTheScreen();
+});
+
+test('a payment is dated like its receipt, by the arrival of the money', async () => {
+  await openPayments(
+    buildPage([buildPayment({ createdAt: '2026-12-28T12:00:00.000Z' })]),
+  );
+
+  await expectText('January 2027');
+  await expectText(/6\sJan$/);
 });
 
 test('a filter asks for its kind and has its own empty message', async () => {

@@ -86,6 +86,6 @@ export function listUserPayments(database, userId, options) {
   const query = selectPaymentDetails(database).where('payments.userId', userId);
   return fetchPage(filterPayments(query, options), {
     ...options,
-    orderBy: { createdAt: 'payments.created_at', id: 'payments.id' },
+    orderBy: { effectiveAt: 'payments.effective_at', id: 'payments.id' },
   });
 }

@@ -2,6 +2,7 @@ import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getPaymentDate } from '../../utils/getPaymentDate';
 
 /** A screen that lists payments by month. The other props reach PagedList. */
 export const PaymentList = ({ title, ...listProps }) => {
@@ -10,8 +11,8 @@ export const PaymentList = ({ title, ...listProps }) => {
     <Screen header={<Header title={title} />} scroll={false}>
       <PagedList
         grouped
-        getSectionTitle={({ createdAt }) =>
-          formatMonth(createdAt, { capitalize: true })
+        getSectionTitle={payment =>
+          formatMonth(getPaymentDate(payment), { capitalize: true })
         }
         {...listProps}
       />

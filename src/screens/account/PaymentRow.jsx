@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { getPaymentDate } from '../../utils/getPaymentDate';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
 
 // Below this width, at normal text size, the icon would squeeze the text.
@@ -35,7 +36,7 @@ export const PaymentRow = ({
   const { kind, status, amountMinor, refundedMinor, currency } = payment;
   const { width, fontScale } = useWindowDimensions();
   const amount = formatMoney(amountMinor, currency, { exact: true });
-  const date = keepOnOneLine(formatShortDate(payment.createdAt));
+  const date = keepOnOneLine(formatShortDate(getPaymentDate(payment)));
   const isUnpaidTransfer = payment.method === 'transfer' && !payment.paidAt;
   const subtitle = [details, date].filter(Boolean).join(' · ');
 
