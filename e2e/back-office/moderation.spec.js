@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { uploadFile, writeUploadFiles } from './formSteps';
 
 test('an editor answers a message that arrives live, and hides a flagged wall entry', async ({
   server,
@@ -49,6 +50,34 @@ test('an editor answers a message that arrives live, and hides a flagged wall en
     const wall = await request.get(`${server.url}/donations/wall`);
     expect((await wall.json()).items).toEqual([]);
   });
+});
+
+test('a reply carries an image, once a wrong file is replaced', async ({
+  server,
+  page,
+  request,
+  openBackOffice,
+}, testInfo) => {
+  const { imagePath, pdfPath } = await writeUploadFiles(server, testInfo);
+  const { id, headers } = await server.runFixture('createMember');
+  await server.runFixture('createUserMessage', id, 'Is the well finished?');
+  await openBackOffice('/conversations', { role: 'editor' });
+  await page.getByRole('link', { name: 'Is the well finished?' }).click();
+
+  await uploadFile(page, 'Attach an image', pdfPath);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByText('Choose a JPEG or PNG image.')).toBeVisible();
+  await uploadFile(page, 'Attach an image', imagePath);
+  await expect(page.getByText('Choose a JPEG or PNG image.')).toBeHidden();
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('log').getByRole('img')).toHaveJSProperty(
+    'naturalWidth',
+    320,
+  );
+
+  const history = await request.get(`${server.url}/messages`, { headers });
+  const [{ attachmentUrl }] = (await history.json()).items;
+  await expect(await request.get(attachmentUrl, { headers })).toBeOK();
 });
 
 test("an editor cannot open an admin's page", async ({

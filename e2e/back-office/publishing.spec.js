@@ -1,10 +1,5 @@
 import { expect, expectAccessiblePage, test } from './fixtures';
-
-async function uploadFile(page, buttonName, filePath) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).click();
-  await (await fileChooser).setFiles(filePath);
-}
+import { uploadFile, writeUploadFiles } from './formSteps';
 
 async function selectOption(page, label, optionName) {
   await page.getByRole('combobox', { name: label }).click();
@@ -22,7 +17,7 @@ async function openCreateForm(page, menuName, buttonName) {
 async function publishForm(page, title) {
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Published in the app').check();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Publish' }).click();
   await expect(page.getByRole('link', { name: title })).toContainText(
     'Published',
   );
@@ -33,11 +28,7 @@ test('a new admin enrols in TOTP and publishes a project, a news item and a repo
   page,
   request,
 }, testInfo) => {
-  const files = {
-    imagePath: testInfo.outputPath('cover.png'),
-    pdfPath: testInfo.outputPath('report.pdf'),
-  };
-  await server.runFixture('writeUploadFiles', files);
+  const files = await writeUploadFiles(server, testInfo);
   const { email, password } = await server.runFixture('createStaffUser');
   const readApi = async path => (await request.get(server.url + path)).json();
 
@@ -110,6 +101,10 @@ test('a new admin enrols in TOTP and publishes a project, a news item and a repo
 
   await test.step('sign out', async () => {
     await page.getByRole('button', { name: 'Sign out' }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
     await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
     expect(await page.context().cookies()).toEqual([]);
   });

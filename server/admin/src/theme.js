@@ -126,6 +126,10 @@ export const theme = {
     RaNotification: {
       defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
     },
+    // react-admin's own confirmations have no type, and would be dark grey.
+    MuiSnackbarContent: {
+      styleOverrides: { root: { backgroundColor: tones.success.color } },
+    },
     MuiDialog: { styleOverrides: { paper: { borderRadius: 20, margin: 16 } } },
     MuiDialogActions: {
       styleOverrides: { root: { padding: 16, flexWrap: 'wrap' } },

@@ -22,11 +22,16 @@ async function getList(resource, { filter, pagination: { page, perPage } }) {
   };
 }
 
+// Merged with a colleague's edit, an amount must not take another currency.
+const MONEY_FIELDS = ['goalMinor', 'amountMinor', 'currency'];
+
 function pickChangedFields(data, previousData) {
+  const hasChanged = field =>
+    JSON.stringify(data[field]) !== JSON.stringify(previousData?.[field]);
+  const linkedFields = MONEY_FIELDS.some(hasChanged) ? MONEY_FIELDS : [];
   return Object.fromEntries(
     Object.entries(data).filter(
-      ([field, value]) =>
-        JSON.stringify(value) !== JSON.stringify(previousData?.[field]),
+      ([field]) => hasChanged(field) || linkedFields.includes(field),
     ),
   );
 }

@@ -8,7 +8,12 @@ function createApiError(status, { code, fieldErrors = {}, ...details }) {
       `fieldErrors.${fieldCode}`,
     ]),
   );
-  const error = new HttpError(`errors.${code}`, status, { errors });
+  const message = `errors.${code}`;
+  // A form without any error counts as saved, and stops guarding its changes.
+  if (Object.keys(errors).length === 0) {
+    errors.root = { serverError: message };
+  }
+  const error = new HttpError(message, status, { errors });
   return Object.assign(error, { code, fieldErrors, details });
 }
 

@@ -17,7 +17,8 @@ export const AttentionCard = ({ icon, count, label, to }) => {
           display: 'flex',
           justifyContent: 'flex-start',
           height: '100%',
-          gap: 2,
+          gapx: 2,
+          py: { xs: 1.25, sm: 2 },
           p: 2,
         }}
       >

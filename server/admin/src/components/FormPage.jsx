@@ -7,23 +7,26 @@ import {
   Form,
   SaveButton,
   useEditContext,
-  useNotify,
+  useRecordContext,
   useResourceContext,
 } from 'react-admin';
 import { Check } from 'react-feather';
+import { useWatch } from 'react-hook-form';
 import { UPLOAD_MUTATION_KEY } from '../hooks/useUpload.js';
 import { ConflictDialog } from './ConflictDialog.jsx';
 import { Page } from './Page.jsx';
 import { ErrorState, LoadingState } from './StateView.jsx';
 
 // A save during an upload would leave that file out.
-const PageSaveButton = ({ label }) => {
+const PageSaveButton = ({ label, getLabel }) => {
+  const values = useWatch();
+  const record = useRecordContext();
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   return (
     <SaveButton
       alwaysEnable={!isUploading}
       disabled={isUploading}
-      label={label}
+      label={getLabel?.(values, record) ?? label}
       icon={<Check size={18} />}
       sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140, gap: 1 }}
     />
@@ -49,14 +52,23 @@ export const ActionBar = ({ children }) => (
   </Card>
 );
 
-/** A form with a pinned save button, beside which `actions` appear. */
-export const PageForm = ({ actions, saveLabel, children, ...formProps }) => (
+/**
+ * A form with a pinned save button, beside which `actions` appear.
+ * `getSaveLabel(values, record)` returns a label that follows the form's values.
+ */
+export const PageForm = ({
+  actions,
+  saveLabel,
+  getSaveLabel,
+  children,
+  ...formProps
+}) => (
   <Form warnWhenUnsavedChanges noValidate {...formProps}>
     <Stack spacing={2}>
       {children}
       <ActionBar>
         {actions}
-        <PageSaveButton label={saveLabel} />
+        <PageSaveButton label={saveLabel} getLabel={getSaveLabel} />
       </ActionBar>
     </Stack>
   </Form>
@@ -104,14 +116,12 @@ export const EditPage = ({
   ...formProps
 }) => {
   const listPath = `/${useResourceContext({ resource })}`;
-  const notify = useNotify();
   const [conflictingUpdate, setConflictingUpdate] = useState(null);
 
+  // The form itself notifies of every failure.
   function handleSaveError(error, update) {
     if (error.code === 'version_conflict') {
       setConflictingUpdate(update);
-    } else {
-      notify(error.message, { type: 'error' });
     }
   }
 

@@ -42,6 +42,8 @@ const UploadButton = ({
       </FileButton>
       <FormHelperText error={Boolean(errorMessage)} aria-live="polite">
         <InputHelperText error={errorMessage} helperText={hint} />
+        {upload.errorMessage === 'fieldErrors.file_too_large' &&
+          ` ${translate(hint)}`}
       </FormHelperText>
     </div>
   );

@@ -1,6 +1,8 @@
 /** Word writes a list as paragraphs that start with a literal bullet or number. */
 function convertWordListItem(paragraph) {
-  const marker = paragraph.querySelector('[style*="mso-list:Ignore" i]');
+  const marker = [...paragraph.querySelectorAll('[style]')].find(element =>
+    /mso-list:\s*Ignore/i.test(element.getAttribute('style')),
+  );
   const listTag = /^\s*\w+[.)]/.test(marker?.textContent ?? '') ? 'OL' : 'UL';
   marker?.remove();
   if (paragraph.previousElementSibling?.tagName !== listTag) {
@@ -11,6 +13,26 @@ function convertWordListItem(paragraph) {
   listItem.append(paragraph);
 }
 
+function readCellText(cell) {
+  for (const element of cell.querySelectorAll('p, div, li, br, td')) {
+    element.after(' ');
+  }
+  return cell.textContent.replace(/\s+/g, ' ').trim();
+}
+
+/** The app shows no tables, so each row becomes one paragraph. */
+function convertTable(table) {
+  const paragraphs = [...table.rows].map(row => {
+    const paragraph = document.createElement('p');
+    paragraph.textContent = [...row.cells]
+      .map(readCellText)
+      .filter(Boolean)
+      .join(' · ');
+    return paragraph;
+  });
+  table.replaceWith(...paragraphs);
+}
+
 /** Prepares pasted HTML. The editor's schema then drops its fonts, colours and classes. */
 export function cleanPastedHtml(html) {
   const { body } = new DOMParser().parseFromString(html, 'text/html');
@@ -19,6 +41,7 @@ export function cleanPastedHtml(html) {
   )) {
     image.remove();
   }
+  body.querySelectorAll('table').forEach(convertTable);
   for (const paragraph of body.querySelectorAll('p')) {
     if (!paragraph.textContent.trim() && !paragraph.querySelector('img')) {
       paragraph.remove();

@@ -1,10 +1,26 @@
+import { useState } from 'react';
 import { DeleteRecordButton } from '../components/ActionButton.jsx';
 import { CreatePage, EditPage } from '../components/FormPage.jsx';
 import { ListPage } from '../components/ListPage.jsx';
+import { generateRequestId } from '../utils/generateRequestId.js';
 import { ContentFilters } from './ContentParts.jsx';
 
+// On a phone, the publication switch is far below the pinned button.
+function getSaveLabel(values, record) {
+  if (values.published) {
+    return record?.published ? 'ra.action.save' : 'content.publish';
+  }
+  return record?.published ? 'content.unpublish' : 'content.saveDraft';
+}
+
 /** Returns the `<Resource>` props of one kind of content, whose text is under `content.<name>`. */
-export function defineContentResource({ name, icon, Row, Inputs }) {
+export function defineContentResource({
+  name,
+  icon,
+  Row,
+  Inputs,
+  deleteWarning,
+}) {
   const getKey = suffix => `content.${name}.${suffix}`;
   const List = () => (
     <ListPage
@@ -20,13 +36,24 @@ export function defineContentResource({ name, icon, Row, Inputs }) {
       }}
     />
   );
-  const Create = () => (
-    <CreatePage title={getKey('create')}>
-      <Inputs />
-    </CreatePage>
-  );
+  const Create = () => {
+    const [clientRequestId] = useState(generateRequestId);
+    return (
+      <CreatePage
+        title={getKey('create')}
+        getSaveLabel={getSaveLabel}
+        transform={values => ({ ...values, clientRequestId })}
+      >
+        <Inputs />
+      </CreatePage>
+    );
+  };
   const Edit = () => (
-    <EditPage title={getKey('edit')} actions={<DeleteRecordButton />}>
+    <EditPage
+      title={getKey('edit')}
+      getSaveLabel={getSaveLabel}
+      actions={<DeleteRecordButton message={deleteWarning} />}
+    >
       <Inputs />
     </EditPage>
   );

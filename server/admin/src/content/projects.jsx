@@ -192,6 +192,7 @@ const Inputs = () => (
 export const projectsResource = defineContentResource({
   name: 'projects',
   icon: Layers,
+  deleteWarning: 'content.projects.deleteWarning',
   Row,
   Inputs,
 });

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
+import { useEvent, useLogoutIfAccessDenied, useNotify } from 'react-admin';
 import { requestApi } from '../api/requestApi.js';
 
 /** Returns `requestApi`, reporting an ended session to the auth provider. */
@@ -29,7 +29,7 @@ export function useApiQuery(path, { query, ...options } = {}) {
 /**
  * Returns a mutation whose variable is the request body. It notifies success
  * and failure, and refreshes what the page shows. `submit` suits a form's
- * `onSubmit`: it resolves to the field errors.
+ * `onSubmit`: it resolves to the errors, which the form then reports.
  */
 export function useApiMutation(
   path,
@@ -39,7 +39,7 @@ export function useApiMutation(
   const notify = useNotify();
   const queryClient = useQueryClient();
   const mutation = useMutation({
-    mutationFn: body => request(path, { method, query, body }),
+    mutationFn: ({ body }) => request(path, { method, query, body }),
     onSuccess(result) {
       if (successMessage) {
         notify(successMessage, { type: 'success' });
@@ -49,12 +49,17 @@ export function useApiMutation(
         predicate: ({ queryKey }) => queryKey[0] !== 'auth',
       });
     },
-    onError: error => notify(error.message, { type: 'error' }),
+    onError(error, { isFormSubmission }) {
+      if (!isFormSubmission) {
+        notify(error.message, { type: 'error' });
+      }
+    },
   });
+  const mutate = useEvent(body => mutation.mutate({ body }));
   const submit = body =>
-    mutation.mutateAsync(body).then(
+    mutation.mutateAsync({ body, isFormSubmission: true }).then(
       () => undefined,
       error => error.body?.errors,
     );
-  return { ...mutation, submit };
+  return { ...mutation, mutate, submit };
 }

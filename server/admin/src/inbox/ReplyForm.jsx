@@ -9,18 +9,22 @@ import {
 import { useState } from 'react';
 import { useTranslate } from 'react-admin';
 import { Image, Send } from 'react-feather';
+import { MAX_IMAGE_BYTES } from '../../../src/content/limits.js';
 import { buildFormData } from '../api/requestApi.js';
 import { FileButton, IMAGE_TYPES } from '../components/FileButton.jsx';
 import { useApiMutation } from '../hooks/useApi.js';
+import { generateRequestId } from '../utils/generateRequestId.js';
 
 // Drafts stay in memory, so that no personal text remains on a shared device.
 const draftByPath = new Map();
+
+export const clearReplyDrafts = () => draftByPath.clear();
 
 // A retry of an unchanged draft keeps its id, so the server stores it once.
 const createDraft = ({ body = '', image = null } = {}) => ({
   body,
   image,
-  clientMessageId: crypto.getRandomValues(new Uint32Array(4)).join('-'),
+  clientMessageId: generateRequestId(),
 });
 
 export const ReplyForm = ({ path }) => {
@@ -31,11 +35,15 @@ export const ReplyForm = ({ path }) => {
   const reply = useApiMutation(path, {
     onSuccess: () => changeDraft({ body: '', image: null }),
   });
-  const [fieldError] = Object.values(reply.error?.body?.errors ?? {});
+  const isImageTooLarge = draft.image?.size > MAX_IMAGE_BYTES;
+  const [errorCode] = isImageTooLarge
+    ? ['file_too_large']
+    : Object.values(reply.error?.fieldErrors ?? {});
 
   function changeDraft(changes) {
     draftByPath.set(path, createDraft({ ...draft, ...changes }));
     setDraft(draftByPath.get(path));
+    reply.reset();
   }
 
   function sendReply(event) {
@@ -85,7 +93,7 @@ export const ReplyForm = ({ path }) => {
         <IconButton
           type="submit"
           aria-label={translate('inbox.send')}
-          disabled={!draft.body.trim() && !draft.image}
+          disabled={isImageTooLarge || (!draft.body.trim() && !draft.image)}
           loading={reply.isPending}
           sx={{
             color: 'common.white',
@@ -97,9 +105,9 @@ export const ReplyForm = ({ path }) => {
           <Send size={18} />
         </IconButton>
       </Stack>
-      {fieldError && (
+      {errorCode && (
         <FormHelperText error role="alert">
-          {translate(fieldError)}
+          {translate(`fieldErrors.${errorCode}`)}
         </FormHelperText>
       )}
     </Box>

@@ -50,10 +50,15 @@ const ThreadHeader = ({ conversation: { id, user, unanswered } }) => {
         direction="row"
         sx={{ mt: 1, columnGap: 1, alignItems: 'center', flexWrap: 'wrap' }}
       >
-        <StatusTag status={user.membershipStatus} />
-        <Typography variant="body2" color="textSecondary" sx={{ flexGrow: 1 }}>
-          {membershipDetails.filter(Boolean).join(' · ')}
-        </Typography>
+        <Stack
+          direction="row"
+          sx={{ flex: '1 1 220px', gap: 1, alignItems: 'center' }}
+        >
+          <StatusTag status={user.membershipStatus} />
+          <Typography variant="body2" color="textSecondary">
+            {membershipDetails.filter(Boolean).join(' · ')}
+          </Typography>
+        </Stack>
         <Button
           loading={update.isPending}
           onClick={() => update.mutate({ unanswered: !unanswered })}

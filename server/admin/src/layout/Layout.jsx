@@ -67,7 +67,7 @@ export const Layout = ({ children }) => {
         slotProps={{
           paper: {
             'aria-label': isWide ? undefined : translate('layout.menu'),
-            sx: { width: SIDEBAR_WIDTH, border: 0 },
+            sx: { width: SIDEBAR_WIDTH, border: 0, scrollPaddingBottom: 120 },
           },
         }}
       >

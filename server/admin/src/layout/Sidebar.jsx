@@ -1,36 +1,19 @@
-import {
-  Box,
-  IconButton,
-  ListItemButton,
-  Stack,
-  Typography,
-} from '@mui/material';
-import {
-  useGetIdentity,
-  useLogout,
-  useNotify,
-  useTranslate,
-} from 'react-admin';
-import { LogOut } from 'react-feather';
+import { Box, ListItemButton, Stack, Typography } from '@mui/material';
+import { useGetIdentity, useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 import { Brand } from '../components/Brand.jsx';
 import { PersonAvatar } from '../components/PersonAvatar.jsx';
 import { LanguageButton } from './LanguageButton.jsx';
 import { Menu } from './Menu.jsx';
+import { SignOutButton } from './SignOutButton.jsx';
 
 const AccountRow = () => {
   const translate = useTranslate();
-  const notify = useNotify();
-  const logout = useLogout();
   const { identity } = useGetIdentity();
   if (!identity) {
     return null;
   }
   const name = identity.fullName ?? identity.email;
-  const signOut = () =>
-    logout({}, undefined, false).catch(error =>
-      notify(error.message, { type: 'error' }),
-    );
   return (
     <Stack direction="row" sx={{ alignItems: 'center' }}>
       <ListItemButton
@@ -48,14 +31,7 @@ const AccountRow = () => {
           </Typography>
         </Box>
       </ListItemButton>
-      <IconButton
-        color="inherit"
-        aria-label={translate('layout.signOut')}
-        title={translate('layout.signOut')}
-        onClick={signOut}
-      >
-        <LogOut size={18} />
-      </IconButton>
+      <SignOutButton />
     </Stack>
   );
 };
@@ -66,6 +42,7 @@ export const Sidebar = () => (
     sx={{
       flex: '1 0 auto',
       p: 1.5,
+      pb: 0,
       color: 'common.white',
       bgcolor: 'secondary.main',
     }}
@@ -76,7 +53,15 @@ export const Sidebar = () => (
     <Box sx={{ flex: 1, pb: 1 }}>
       <Menu />
     </Box>
-    <Box sx={{ borderTop: '1px solid rgb(255 255 255 / 15%)' }}>
+    <Box
+      sx={{
+        position: 'sticky',
+        bottom: 0,
+        pb: 1.5,
+        bgcolor: 'inherit',
+        borderTop: '1px solid rgb(255 255 255 / 15%)',
+      }}
+    >
       <LanguageButton />
       <AccountRow />
     </Box>

@@ -12,6 +12,11 @@ import { buildChoices } from '../utils/buildChoices.js';
 
 const VIEW_CHOICES = buildChoices('wall.views', ['flagged', 'hidden']);
 const ICON_BY_DECISION = { hide: EyeOff, restore: Eye, keep: Check };
+const BODY_BY_DECISION = {
+  hide: { hiddenFromWall: true },
+  restore: { hiddenFromWall: false },
+  keep: {},
+};
 
 const ReviewButton = ({ entry, decision }) => {
   const translate = useTranslate();
@@ -27,7 +32,7 @@ const ReviewButton = ({ entry, decision }) => {
       }
       startIcon={<Icon size={16} />}
       loading={review.isPending}
-      onClick={() => review.mutate({ hiddenFromWall: decision === 'hide' })}
+      onClick={() => review.mutate(BODY_BY_DECISION[decision])}
     >
       {translate(`wall.${decision}`)}
     </Button>
