@@ -29,11 +29,11 @@ function waitForBlockedQueries({ database }, expectedCount) {
   });
 }
 
-const waitUntilRefusing = ({ api }) =>
+const waitUntilRefusing = ({ url }) =>
   waitUntil(() =>
-    api.get('/health/live').then(
+    fetch(`${url}/health/live`).then(
       () => false,
-      error => error.code === 'ECONNREFUSED',
+      error => error.cause?.code === 'ECONNREFUSED',
     ),
   );
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
+import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
@@ -41,22 +42,32 @@ async function expectBoundedMemory(instance) {
   expect(JSON.parse(report).peakMegabytes).toBeLessThan(MAX_PEAK_MEGABYTES);
 }
 
-/** Declares a body of 1 GB and sends only `chunks`, so a response proves that the server did not wait for the rest. */
-async function sendUnfinishedBody(url, headers, chunks) {
+/** Declares a body of 1 GB and sends none of it, so a response proves that the server did not wait. */
+async function sendHeadersOnly(url, headers) {
   const request = createRequest(url, {
     method: 'POST',
-    agent: false,
-    headers: {
-      Connection: 'keep-alive',
-      ...headers,
-      'Content-Length': DECLARED_BYTES,
-    },
+    headers: { ...headers, 'Content-Length': DECLARED_BYTES },
   });
-  chunks.forEach(chunk => request.write(chunk));
+  request.flushHeaders();
   const [response] = await once(request, 'response');
   const body = await text(response);
   request.destroy();
   return { status: response.statusCode, body };
+}
+
+/** Streams 400 MB without a Content-Length. */
+async function sendChunkedBody(url, headers, prefix) {
+  const chunks = [
+    Buffer.from(prefix),
+    ...Array(MAX_PEAK_MEGABYTES).fill(Buffer.alloc(MEGABYTE, ' ')),
+  ];
+  const response = await fetch(url, {
+    method: 'POST',
+    headers,
+    body: Readable.from(chunks),
+    duplex: 'half',
+  });
+  return response.json();
 }
 
 it('refuses an oversized JSON or form body before it has arrived', async () => {
@@ -67,11 +78,10 @@ it('refuses an oversized JSON or form body before it has arrived', async () => {
     ['/staff/news', 'application/json'],
     ['/web/erasure', 'application/x-www-form-urlencoded'],
   ]) {
-    const response = await sendUnfinishedBody(
-      instance.url + path,
-      { ...headers, 'Content-Type': mediaType },
-      [Buffer.alloc(2 * MEGABYTE, ' ')],
-    );
+    const response = await sendHeadersOnly(instance.url + path, {
+      ...headers,
+      'Content-Type': mediaType,
+    });
     expect(response.status, path).toBe(413);
   }
 
@@ -82,26 +92,41 @@ it('refuses an oversized upload before it has arrived', async () => {
   const { deployment, user, instance, headers } = await startMeasuredInstance();
   const { conversationId } = await createUserMessage(deployment, user.id);
 
-  for (const [path, field, maxMegabytes] of [
-    ['/me/photo', 'photo', 5],
-    ['/staff/images', 'file', 20],
-    [`/staff/conversations/${conversationId}/messages`, 'image', 20],
-    ['/staff/members/import', 'file', 30],
-    ['/staff/report-files', 'file', 50],
+  for (const [path, field] of [
+    ['/me/photo', 'photo'],
+    ['/staff/images', 'file'],
+    [`/staff/conversations/${conversationId}/messages`, 'image'],
+    ['/staff/members/import', 'file'],
+    ['/staff/report-files', 'file'],
   ]) {
-    const { body } = await sendUnfinishedBody(
-      instance.url + path,
-      { ...headers, 'Content-Type': 'multipart/form-data; boundary=b' },
-      [
-        `--b\r\nContent-Disposition: form-data; name="${field}"; filename="a"\r\n\r\n`,
-        Buffer.alloc((maxMegabytes + 1) * MEGABYTE),
-      ],
-    );
+    const { body } = await sendHeadersOnly(instance.url + path, {
+      ...headers,
+      'Content-Type': 'multipart/form-data; boundary=b',
+    });
     expect(JSON.parse(body).fieldErrors, path).toEqual({
       [field]: 'file_too_large',
     });
   }
 
+  await expectBoundedMemory(instance);
+});
+
+it('refuses a long body of undeclared length, in bounded memory', async () => {
+  const { instance, headers } = await startMeasuredInstance();
+
+  const jsonError = await sendChunkedBody(
+    `${instance.url}/auth/login`,
+    { 'Content-Type': 'application/json' },
+    '{',
+  );
+  const uploadError = await sendChunkedBody(
+    `${instance.url}/staff/report-files`,
+    { ...headers, 'Content-Type': 'multipart/form-data; boundary=b' },
+    '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n',
+  );
+
+  expect(jsonError.code).toBe('payload_too_large');
+  expect(uploadError.fieldErrors).toEqual({ file: 'file_too_large' });
   await expectBoundedMemory(instance);
 });
 
