@@ -54,15 +54,16 @@ export async function notifyUsers(
 }
 
 // The id of a news or project update notification ends with the id of its content.
+// The subqueries are scalar because PostgreSQL may answer EXISTS by hashing the whole table.
 const IS_CONTENT_PUBLISHED_SQL = `CASE kind
-  WHEN 'news' THEN EXISTS (
-    SELECT FROM news_items
-    WHERE id = split_part(notifications.id, ':', 2)::uuid AND published
+  WHEN 'news' THEN (
+    SELECT published FROM news_items
+    WHERE id = split_part(notifications.id, ':', 2)::uuid
   )
-  WHEN 'projectUpdate' THEN EXISTS (
-    SELECT FROM project_updates AS updates JOIN projects ON projects.id = project_id
+  WHEN 'projectUpdate' THEN (
+    SELECT updates.published AND projects.published
+    FROM project_updates AS updates JOIN projects ON projects.id = project_id
     WHERE updates.id = split_part(notifications.id, ':', 2)::uuid
-      AND updates.published AND projects.published
   )
   ELSE true
 END`;
