@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
@@ -31,13 +32,15 @@ const MarkAllReadButton = () => {
   const onError = error =>
     showToast(getErrorMessage(error), { tone: 'danger' });
 
+  if (isOffline) {
+    return <Notice icon="wifi-off" message={t('inbox.offline')} />;
+  }
   return (
     <Button
       variant="link"
       icon="check"
-      label={t(isOffline ? 'inbox.offline' : 'inbox.markAllRead')}
+      label={t('inbox.markAllRead')}
       busy={isPending}
-      disabled={isOffline}
       onPress={() => markRead(undefined, { onError })}
       style={styles.markAllButton}
     />
