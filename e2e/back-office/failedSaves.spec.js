@@ -96,6 +96,27 @@ test('leaving a form after a failed save asks first', async ({
   await expect(page.getByLabel('Title')).toHaveValue('Unsaved');
 });
 
+test('a stalled save blocks a second tap, then times out', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const { id } = await server.runFixture('createNewsItem');
+  await page.clock.install();
+  await openBackOffice(`/news/${id}`);
+  await page.getByLabel('Title').fill('Unsaved');
+  await page.route('**/staff/news/*', () => {});
+  const saveRequest = page.waitForRequest('**/staff/news/*');
+  await clickSave(page);
+  await saveRequest;
+  const saveButton = page.getByRole('button', { name: 'Save' });
+  await expect(saveButton).toBeDisabled();
+
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await expect(saveButton).toBeEnabled();
+});
+
 test('saving again after a lost response creates one item', async ({
   page,
   openBackOffice,

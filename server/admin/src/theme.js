@@ -132,7 +132,18 @@ export const theme = {
     },
     MuiDialog: { styleOverrides: { paper: { borderRadius: 20, margin: 16 } } },
     MuiDialogActions: {
-      styleOverrides: { root: { padding: 16, flexWrap: 'wrap' } },
+      styleOverrides: {
+        root: {
+          padding: 16,
+          flexWrap: 'wrap',
+          '@media (max-width: 400px)': {
+            flexFlow: 'column',
+            alignItems: 'stretch',
+            gap: 4,
+            '&& > button': { marginLeft: 0, paddingInline: 8 },
+          },
+        },
+      },
     },
   },
 };

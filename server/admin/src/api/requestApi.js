@@ -1,5 +1,7 @@
 import { HttpError } from 'react-admin';
 
+const REQUEST_TIMEOUT_MS = 60_000;
+
 /** `message` and the values of `body.errors` are translation keys, which react-admin displays. */
 function createApiError(status, { code, fieldErrors = {}, ...details }) {
   const errors = Object.fromEntries(
@@ -25,9 +27,17 @@ export function buildApiUrl(path, query = {}) {
   return `/staff/${path}${queryString && `?${queryString}`}`;
 }
 
+// AbortSignal.timeout is missing from the oldest supported browsers.
+function createTimeoutSignal() {
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  return controller.signal;
+}
+
 /** Calls a path under /staff/. `body` is FormData, or an object to send as JSON. */
 export async function requestApi(path, { method = 'GET', query, body } = {}) {
-  const isJson = body !== undefined && !(body instanceof FormData);
+  const isUpload = body instanceof FormData;
+  const isJson = body !== undefined && !isUpload;
   const response = await fetch(buildApiUrl(path, query), {
     method,
     headers: {
@@ -35,6 +45,7 @@ export async function requestApi(path, { method = 'GET', query, body } = {}) {
       ...(isJson && { 'Content-Type': 'application/json' }),
     },
     body: isJson ? JSON.stringify(body) : body,
+    signal: isUpload ? undefined : createTimeoutSignal(),
   }).catch(() => {
     throw createApiError(0, { code: 'network_error' });
   });

@@ -11,7 +11,7 @@ import {
   useResourceContext,
 } from 'react-admin';
 import { Check } from 'react-feather';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { UPLOAD_MUTATION_KEY } from '../hooks/useUpload.js';
 import { ConflictDialog } from './ConflictDialog.jsx';
 import { Page } from './Page.jsx';
@@ -21,14 +21,21 @@ import { ErrorState, LoadingState } from './StateView.jsx';
 const PageSaveButton = ({ label, getLabel }) => {
   const values = useWatch();
   const record = useRecordContext();
+  const { isSubmitting } = useFormState();
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  const isBusy = isUploading || isSubmitting;
   return (
     <SaveButton
-      alwaysEnable={!isUploading}
-      disabled={isUploading}
+      alwaysEnable={!isBusy}
+      disabled={isBusy}
       label={getLabel?.(values, record) ?? label}
       icon={<Check size={18} />}
-      sx={{ flexGrow: { xs: 1, sm: 0 }, minWidth: 140, gap: 1 }}
+      sx={{
+        flex: { xs: '1 1 0', sm: 'none' },
+        minWidth: { xs: 120, sm: 140 },
+        px: { xs: 1, sm: 2 },
+        gap: 1,
+      }}
     />
   );
 };

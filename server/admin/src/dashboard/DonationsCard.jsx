@@ -34,7 +34,7 @@ export const DonationsCard = ({ months }) => {
           value={currency}
           aria-label={translate('fields.currency')}
           onChange={(event, value) => value && setCurrency(value)}
-          sx={{ height: 44, my: -1 }}
+          sx={{ height: 44, my: { sm: -1 } }}
         >
           <ToggleButton value="EUR" sx={{ px: 2, color: 'text.secondary' }}>
             €
