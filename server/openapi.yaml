@@ -2366,6 +2366,7 @@ paths:
                 - $ref: '#/components/schemas/PlanFields'
                 - type: object
                   required: [nameEn, nameFr, priceEurMinor, priceXofMinor]
+                - $ref: '#/components/schemas/RecordCreation'
       responses:
         '201':
           description: The new plan.
@@ -2579,6 +2580,11 @@ paths:
             name: currency,
             in: query,
             schema: { $ref: '#/components/schemas/Currency' },
+          }
+        - {
+            name: projectId,
+            in: query,
+            schema: { $ref: '#/components/schemas/Id' },
           }
         - { name: underReview, in: query, schema: { type: boolean } }
         - {
@@ -2889,6 +2895,7 @@ paths:
                         accountNumber,
                       ],
                   }
+                - $ref: '#/components/schemas/RecordCreation'
       responses:
         '201':
           description: The record.
@@ -3005,6 +3012,7 @@ paths:
                     type: object,
                     required: [date, category, label, amountMinor, currency],
                   }
+                - $ref: '#/components/schemas/RecordCreation'
       responses:
         '201':
           description: The record.
@@ -4632,6 +4640,16 @@ components:
             type: array,
             description: Donations only.,
             items: { $ref: '#/components/schemas/LedgerTotal' },
+          }
+    RecordCreation:
+      type: object
+      properties:
+        clientRequestId:
+          {
+            type: string,
+            minLength: 1,
+            maxLength: 100,
+            description: A request that repeats this value overwrites the record that the first one created.,
           }
     ExpenseCategory:
       type: string
