@@ -4,9 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, spacing } from '../theme';
 import { StateView } from './StateView';
+import { useAnnouncement } from './useAnnouncement';
 
 const ErrorScreen = ({ onRetry }) => {
   const { t } = useTranslation('common');
+  useAnnouncement(t('states.crash.title'));
+
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>

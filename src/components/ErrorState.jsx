@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../hooks/useErrorMessage';
 import { StateView } from './StateView';
+import { useAnnouncement } from './useAnnouncement';
 
 const getKnownState = error => {
   if (error?.code === 'timeout') {
@@ -17,11 +18,13 @@ export const ErrorState = ({ error, onRetry, isRetrying = false }) => {
   const { t } = useTranslation('common');
   const getErrorMessage = useErrorMessage();
   const state = getKnownState(error);
+  const title = t(`states.${state?.name ?? 'error'}.title`);
+  useAnnouncement(title);
 
   return (
     <StateView
       icon={state?.icon ?? 'alert-circle'}
-      title={t(`states.${state?.name ?? 'error'}.title`)}
+      title={title}
       message={
         state ? t(`states.${state.name}.message`) : getErrorMessage(error)
       }

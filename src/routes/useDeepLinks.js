@@ -6,7 +6,7 @@ import { stackRoutes } from './stackRoutes';
 
 /** Opens the link that launched the app, and each later one, on top of the tabs. */
 export const useDeepLinks = () => {
-  const { adapters, navigationRef } = useRuntime();
+  const { adapters, navigationRef, readLaunchLink } = useRuntime();
 
   useEffect(() => {
     const openLink = url => {
@@ -15,7 +15,7 @@ export const useDeepLinks = () => {
         navigationRef.dispatch(action);
       }
     };
-    adapters.links.getInitialUrl().then(openLink);
+    readLaunchLink().then(openLink);
     return adapters.links.subscribe(openLink);
-  }, [adapters, navigationRef]);
+  }, [adapters, navigationRef, readLaunchLink]);
 };

@@ -6,18 +6,17 @@ import { openNotificationTarget } from '../screens/notifications/notificationKin
 
 /** Opens the notification that launched the app, and each one pressed later. */
 export const useNotificationPresses = () => {
-  const { adapters, navigationRef } = useRuntime();
+  const { adapters, navigationRef, readLaunchNotification } = useRuntime();
   const { mutate: markRead } = useMarkNotificationsRead();
 
   useEffect(() => {
-    const { localNotifications } = adapters;
     const handlePress = data => {
       if (data?.notificationId) {
         markRead(data.notificationId);
         openNotificationTarget(navigationRef, { kind: data.kind, data });
       }
     };
-    localNotifications.getInitialNotificationData().then(handlePress);
-    return localNotifications.onNotificationPress(handlePress);
-  }, [adapters, navigationRef, markRead]);
+    readLaunchNotification().then(handlePress);
+    return adapters.localNotifications.onNotificationPress(handlePress);
+  }, [adapters, navigationRef, markRead, readLaunchNotification]);
 };

@@ -9,6 +9,18 @@ import { createConnectivityStore } from '../stores/connectivityStore';
 import { createSessionStore } from '../stores/sessionStore';
 import { createStorageScope } from '../stores/storageScope';
 
+/** Returns a function that resolves with the result of `readValue`, and with null on later calls. */
+const createSingleUseReader = readValue => {
+  let isRead = false;
+  return async () => {
+    if (isRead) {
+      return null;
+    }
+    isRead = true;
+    return readValue();
+  };
+};
+
 /**
  * Builds the clients and stores of one launch. No state lives at module level, so a
  * second runtime over the same adapters behaves like a relaunched app.
@@ -48,6 +60,14 @@ export const createRuntime = ({ adapters, serviceOverrides = {} }) => {
     }
   });
 
+  // The navigator remounts after a render error, and must not reopen the screen that threw.
+  const readLaunchLink = createSingleUseReader(() =>
+    adapters.links.getInitialUrl(),
+  );
+  const readLaunchNotification = createSingleUseReader(() =>
+    adapters.localNotifications.getInitialNotificationData(),
+  );
+
   return {
     adapters,
     serviceOverrides,
@@ -58,5 +78,7 @@ export const createRuntime = ({ adapters, serviceOverrides = {} }) => {
     sessionStore,
     connectivityStore,
     getScope,
+    readLaunchLink,
+    readLaunchNotification,
   };
 };

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { StateView } from '../../components/StateView';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, spacing } from '../../theme';
 import { useOpenCheckout } from './useOpenCheckout';
@@ -13,6 +14,7 @@ export const PendingPayment = ({ payment, isPolling, onCheckAgain }) => {
   const openCheckout = useOpenCheckout();
   const { amountMinor, currency, checkoutUrl, underReview } = payment;
   const amount = formatMoney(amountMinor, currency);
+  useAnnouncement(t('status.pendingTitle'));
 
   return (
     <StateView

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { GradientBlock } from '../../components/GradientBlock';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useReducedMotion } from '../../components/useReducedMotion';
 import { useIsOffline } from '../../hooks/useConnectivity';
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -67,6 +68,7 @@ export const ReceiptHero = ({ payment }) => {
   // The Offline banner floats below the header.
   const bannerClearance = useIsOffline() ? sizes.header + spacing.xxxl : 0;
   const { title, message } = getTexts(payment, t);
+  useAnnouncement(message);
 
   return (
     <GradientBlock
