@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, durationsMs, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,6 +29,8 @@ const SheetPanel = ({
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // With large text, a pinned footer would leave no room for the content.
+  const isFooterPinned = !useIsLargeText() || !scroll;
   const translateY = useTransitionValue(0, durationsMs.sheet, height);
 
   return (
@@ -64,11 +67,14 @@ const SheetPanel = ({
           contentContainerStyle={styles.content}
         >
           {children}
+          {!isFooterPinned && footer}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer && isFooterPinned ? (
+        <View style={styles.content}>{footer}</View>
+      ) : null}
     </Animated.View>
   );
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -44,6 +45,7 @@ export const Button = ({
     isPressed ? PRESSED_SCALE : 1,
     durationsMs.press,
   );
+  const isLargeText = useIsLargeText();
   const isLink = variant === 'link';
   const isSmall = size === 'small';
   const shape = isSmall ? styles.smallShape : styles.regularShape;
@@ -72,7 +74,9 @@ export const Button = ({
           <Gradient name="button" style={shape} />
         )}
         {busy && <ActivityIndicator aria-hidden color={color} />}
-        {!busy && icon && <Icon name={icon} size={17} color={color} />}
+        {!busy && icon && !isLargeText && (
+          <Icon name={icon} size={17} color={color} />
+        )}
         <AppText
           variant={getTextVariant(isLink, isSmall)}
           color={color}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { radii, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,6 +22,7 @@ export const Notice = ({
   style,
 }) => {
   const { color, tint } = tones[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert && [title, message].filter(Boolean).join('. '));
 
@@ -28,10 +30,15 @@ export const Notice = ({
     <View
       accessible={!action}
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tint }, style]}
+      style={[
+        styles.notice,
+        !isLargeText && styles.row,
+        { backgroundColor: tint },
+        style,
+      ]}
     >
       <Icon name={icon} color={color} />
-      <View style={styles.textColumn}>
+      <View style={[styles.textColumn, !isLargeText && styles.fill]}>
         {title ? (
           <AppText variant="bodyStrong" color={color}>
             {title}
@@ -60,12 +67,13 @@ export const Notice = ({
 
 const styles = StyleSheet.create({
   notice: {
-    flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.card,
   },
-  textColumn: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  textColumn: { gap: 2 },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

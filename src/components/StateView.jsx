@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radii, shadows, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,42 +20,49 @@ export const StateView = ({
   secondaryAction,
   children,
   style,
-}) => (
-  <View style={[styles.state, style]}>
-    <View
-      style={[
-        styles.halo,
-        tone !== 'primary' && { backgroundColor: tones[tone].tint },
-      ]}
-    >
+}) => {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={[styles.state, isLargeText && styles.fullWidth, style]}>
       <View
         style={[
-          styles.disc,
-          tone === 'primary' ? shadows.button : shadows.card,
+          styles.halo,
+          tone !== 'primary' && { backgroundColor: tones[tone].tint },
         ]}
       >
-        <Icon name={icon} size={34} color={tones[tone].color} />
+        <View
+          style={[
+            styles.disc,
+            tone === 'primary' ? shadows.button : shadows.card,
+          ]}
+        >
+          <Icon name={icon} size={34} color={tones[tone].color} />
+        </View>
       </View>
-    </View>
-    <AppText role="heading" variant="title" align="center">
-      {title}
-    </AppText>
-    {message ? (
-      <AppText color="textMuted" align="center">
-        {message}
+      <AppText role="heading" variant="title" align="center">
+        {title}
       </AppText>
-    ) : null}
-    {children}
-    {action && (
-      <Button
-        size="small"
-        style={[styles.action, action.size === 'regular' && styles.wideAction]}
-        {...action}
-      />
-    )}
-    {secondaryAction && <Button variant="link" {...secondaryAction} />}
-  </View>
-);
+      {message ? (
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      ) : null}
+      {children}
+      {action && (
+        <Button
+          size="small"
+          style={[
+            styles.action,
+            action.size === 'regular' && styles.wideAction,
+          ]}
+          {...action}
+        />
+      )}
+      {secondaryAction && <Button variant="link" {...secondaryAction} />}
+    </View>
+  );
+};
 
 /** Prompts a visitor to sign in or create an account. */
 export const SignedOutState = stateProps => {
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
     paddingBottom: 56,
   },
+  fullWidth: { paddingHorizontal: 0, paddingTop: 0 },
   halo: {
     marginBottom: spacing.md,
     padding: spacing.xl,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   colors,
   fonts,
@@ -23,10 +23,13 @@ const TABS = {
 };
 const RAISED_SIZE = 64;
 const RING_WIDTH = 4;
+// The narrowest window in which the longest label fits its tab at normal text size.
+const MIN_WINDOW_WIDTH = 300;
 
 const Tab = ({ routeName, isSelected, badgeCount, onPress }) => {
   const { t } = useTranslation('common');
   const { icon, labelKey, isRaised } = TABS[routeName];
+  const { width } = useWindowDimensions();
   const label = t(labelKey);
   const color = isSelected ? 'navy' : 'textMuted';
 
@@ -57,7 +60,10 @@ const Tab = ({ routeName, isSelected, badgeCount, onPress }) => {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={maxFontScales.bar}
+        maxFontSizeMultiplier={Math.max(
+          1,
+          Math.min(maxFontScales.bar, width / MIN_WINDOW_WIDTH),
+        )}
         style={[styles.label, isSelected && styles.selectedLabel]}
       >
         {label}

@@ -25,5 +25,15 @@ export const typography = {
   caption: buildTextStyle(12, 16, fonts.semiBold, 0),
 };
 
-/** Caps for text that is already large or sits in a bar of fixed width. */
-export const maxFontScales = { display: 1.3, title: 1.5, bar: 1.3 };
+/**
+ * Body text has no cap. At 200% it is 30 pt, and these caps keep the larger styles
+ * in order above it: 42, 33 and 31 pt. Buttons and bars are pinned, and their caps
+ * leave room for the content.
+ */
+export const maxFontScales = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.8,
+  button: 1.5,
+  bar: 1.3,
+};

@@ -9,6 +9,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/Tag';
 import { useIsOffline } from '../../hooks/useConnectivity';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMemberCard, useMembership } from '../../hooks/useMembership';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes, spacing } from '../../theme';
@@ -16,21 +17,24 @@ import { keepOnOneLine } from '../../utils/keepOnOneLine';
 import { MemberIdentity } from '../membership/MemberIdentity';
 import { useCardStatus } from '../membership/useCardStatus';
 
-const SummaryRow = ({ caption, text, action }) => (
-  <View style={styles.row}>
-    <View style={styles.rowText}>
-      {caption ? (
-        <AppText variant="small" color="textInverse">
-          {caption}
+const SummaryRow = ({ caption, text, action }) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      <View style={[styles.rowText, isLargeText && styles.fullWidth]}>
+        {caption ? (
+          <AppText variant="small" color="textInverse">
+            {caption}
+          </AppText>
+        ) : null}
+        <AppText variant="bodyStrong" color="textInverse">
+          {text}
         </AppText>
-      ) : null}
-      <AppText variant="bodyStrong" color="textInverse">
-        {text}
-      </AppText>
+      </View>
+      <Button variant="accent" size="small" {...action} />
     </View>
-    <Button variant="accent" size="small" {...action} />
-  </View>
-);
+  );
+};
 
 const MembershipRow = ({ status, endDate, daysRemaining }) => {
   const { t } = useTranslation('accounts');
@@ -115,5 +119,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   rowText: { flexGrow: 1, flexBasis: 120 },
+  fullWidth: { flexBasis: '100%' },
   placeholder: { backgroundColor: colors.ringOnGradient },
 });

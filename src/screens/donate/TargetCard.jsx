@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { ProjectPickerSheet } from './ProjectPickerSheet';
 import { TargetThumbnail } from './TargetThumbnail';
@@ -14,6 +15,7 @@ export const TargetCard = ({ target }) => {
   const { project, query, isClosed, isResolved } = target;
   const { t } = useTranslation('donations');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const name = isResolved
     ? (project?.title ?? t('common:generalFund'))
     : t('wall.unlistedProject');
@@ -41,10 +43,10 @@ export const TargetCard = ({ target }) => {
       <Card
         label={t('donate.changeTarget', { name })}
         onPress={() => setIsPickerVisible(true)}
-        style={styles.card}
+        style={isLargeText ? styles.column : styles.row}
       >
-        <TargetThumbnail project={project} />
-        <View style={styles.text}>
+        {!isLargeText && <TargetThumbnail project={project} />}
+        <View style={!isLargeText && styles.text}>
           <AppText variant="small" color="textMuted">
             {t('donate.supporting')}
           </AppText>
@@ -67,6 +69,7 @@ export const TargetCard = ({ target }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  column: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   text: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { GradientBlock } from '../../components/GradientBlock';
 import { Logo } from '../../components/Logo';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { CardQrCode } from './CardQrCode';
@@ -15,7 +16,7 @@ import { MemberIdentity } from './MemberIdentity';
 import { useBrightScreen } from './useBrightScreen';
 
 const CardDate = ({ label, date, align }) => (
-  <View accessible style={styles.fill}>
+  <View accessible>
     <AppText variant="small" color="textMuted" align={align}>
       {label}
     </AppText>
@@ -28,6 +29,7 @@ const CardDate = ({ label, date, align }) => (
 export const MemberCard = ({ card, status }) => {
   const { t } = useTranslation('accounts');
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   useBrightScreen();
 
   return (
@@ -37,7 +39,7 @@ export const MemberCard = ({ card, status }) => {
           <View style={styles.logoTile}>
             <Logo size={26} />
           </View>
-          <AppText variant="heading" color="textInverse" style={styles.fill}>
+          <AppText variant="heading" color="textInverse" style={styles.brand}>
             {t('common:appName')}
           </AppText>
           <StatusBadge status={status} style={styles.badge} />
@@ -56,7 +58,7 @@ export const MemberCard = ({ card, status }) => {
         <CardDate
           label={t('card.validUntil')}
           date={card.validUntil}
-          align="right"
+          align={isLargeText ? 'left' : 'right'}
         />
       </View>
     </Card>
@@ -64,11 +66,16 @@ export const MemberCard = ({ card, status }) => {
 };
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  brand: { flexGrow: 1 },
   card: { margin: spacing.sm, borderRadius: radii.sheet, ...shadows.floating },
   top: { gap: spacing.xl, borderRadius: 0 },
   compactTop: { gap: spacing.md, padding: spacing.lg },
-  brandRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  brandRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   logoTile: {
     padding: spacing.xs,
     borderRadius: 10,
@@ -78,6 +85,8 @@ const styles = StyleSheet.create({
   stripe: { height: 5, backgroundColor: colors.accent },
   dates: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.lg,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { useCachedPhoto } from '../../hooks/useCachedPhoto';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 
 /** The user's photo, name and member number on a gradient. `children` wrap below them when space is short. */
@@ -11,39 +12,44 @@ export const MemberIdentity = ({
   memberNumber,
   large = false,
   children,
-}) => (
-  <View style={styles.identity}>
-    <Avatar
-      ringed
-      name={fullName}
-      photoUrl={useCachedPhoto()}
-      size={large ? 72 : 56}
-      tone="accent"
-    />
-    <View style={styles.details}>
-      <View style={styles.text}>
-        <AppText variant={large ? 'title' : 'heading'} color="textInverse">
-          {fullName}
-        </AppText>
-        {memberNumber ? (
-          <AppText
-            variant={large ? 'bodyStrong' : 'label'}
-            color="textInverse"
-            style={styles.number}
-          >
-            {memberNumber}
+}) => {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={[styles.identity, !isLargeText && styles.row]}>
+      <Avatar
+        ringed
+        name={fullName}
+        photoUrl={useCachedPhoto()}
+        size={large ? 72 : 56}
+        tone="accent"
+      />
+      <View style={[styles.details, !isLargeText && styles.fill]}>
+        <View style={styles.text}>
+          <AppText variant={large ? 'title' : 'heading'} color="textInverse">
+            {fullName}
           </AppText>
-        ) : null}
+          {memberNumber ? (
+            <AppText
+              variant={large ? 'bodyStrong' : 'label'}
+              color="textInverse"
+              style={styles.number}
+            >
+              {memberNumber}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  identity: { gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   details: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -20,7 +20,7 @@ const PlanRow = ({ plan, ...rowProps }) => {
       title={plan.name}
       subtitle={subtitle}
       label={[plan.name, subtitle, price].join(', ')}
-      trailing={
+      value={
         <AppText
           variant={plan.currency === 'XOF' ? 'heading' : 'title'}
           color="navy"

@@ -55,12 +55,8 @@ export const ReceiptCard = ({ payment }) => {
       <View style={styles.rows}>
         {buildRows(payment, t, formatters).map(([label, value]) => (
           <View key={label} accessible style={styles.row}>
-            <AppText color="textMuted" style={styles.label}>
-              {label}
-            </AppText>
-            <AppText variant="bodyStrong" align="right" style={styles.value}>
-              {value}
-            </AppText>
+            <AppText color="textMuted">{label}</AppText>
+            <AppText variant="bodyStrong">{value}</AppText>
           </View>
         ))}
       </View>
@@ -72,7 +68,11 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, padding: spacing.lg },
   badge: { alignSelf: 'center' },
   rows: { gap: spacing.md, padding: spacing.lg },
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.lg },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'baseline',
+    columnGap: spacing.lg,
+  },
 });

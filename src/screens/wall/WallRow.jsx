@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
 import { getDonationTargetName } from './getDonationTargetName';
 
@@ -17,6 +18,7 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
   const { t } = useTranslation('donations');
   const { formatMoney, formatRelativeTime } = useFormatters();
   const { displayName, amountMinor, currency, publicMessage, paidAt } = entry;
+  const isLargeText = useIsLargeText();
   const caption = [
     showTarget && getDonationTargetName(entry, t),
     formatRelativeTime(paidAt).replace(/ /g, NBSP),
@@ -24,7 +26,7 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
 
   return (
     <View testID="wall-row" style={[styles.row, style]}>
-      <Avatar name={displayName} />
+      {!isLargeText && <Avatar name={displayName} />}
       <View accessible style={styles.content}>
         <View style={[styles.headline, action && styles.actionClearance]}>
           <AppText variant="bodyStrong" style={styles.name}>
