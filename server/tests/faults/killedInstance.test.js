@@ -56,7 +56,7 @@ async function buildMembershipPayments(deployment) {
   return [...users, ...users].map(({ headers }) => ({ body, headers }));
 }
 
-async function startCluster({ settings }) {
+async function startCluster(settings) {
   const instances = await Promise.all([
     startInstance(settings),
     startInstance(settings),
@@ -100,7 +100,13 @@ it('counts 1,000 donations exactly across two instances, repeated webhooks and S
     ...donations,
     ...(await buildMembershipPayments(deployment)),
   ]);
-  const cluster = await startCluster(deployment);
+  // A silent SMTP server keeps every receipt in the queue, where it is counted.
+  const smtpProxy = await startTcpProxy(deployment.settings.SMTP_URL);
+  smtpProxy.dropTraffic();
+  const cluster = await startCluster({
+    ...deployment.settings,
+    SMTP_URL: smtpProxy.url,
+  });
   const { selectInstance } = cluster;
 
   const paymentIds = await sendAcrossKill(cluster, requests, request =>
@@ -139,6 +145,10 @@ it('counts 1,000 donations exactly across two instances, repeated webhooks and S
     MEMBER_COUNT,
   );
   expect(await database('membership_periods')).toHaveLength(2 * MEMBER_COUNT);
+  expect(await selectJobs(deployment, 'sendReceiptMail')).toHaveLength(
+    requests.length,
+  );
+  smtpProxy.cutConnections();
   await Promise.all(cluster.instances.map(expectCleanExit));
 });
 
