@@ -6,6 +6,9 @@ const emailSchema = z
   .max(254)
   .regex(/@.+\..+/);
 
+const VISIBLE_CHARACTER_PATTERN =
+  /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
 export function normalizeEmail(email) {
   return email.trim().toLowerCase();
 }
@@ -32,10 +35,10 @@ export function normalizeText(text) {
   return text?.normalize('NFC').trim() || null;
 }
 
-/** Returns the normalized text, or throws a field error when it is blank. */
+/** Returns the normalized text, or throws a field error when it has no visible character. */
 export function parseRequiredText(text, field) {
   const normalizedText = normalizeText(text);
-  if (!normalizedText) {
+  if (!VISIBLE_CHARACTER_PATTERN.test(normalizedText ?? '')) {
     throw createFieldError(field, 'required', `${field} must not be blank`);
   }
   return normalizedText;

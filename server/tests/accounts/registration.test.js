@@ -55,6 +55,12 @@ test.each([
   expectFieldErrors(await postRegistration(overrides), fieldErrors);
 });
 
+test('a name of invisible characters is blank', async () => {
+  const response = await postRegistration({ fullName: '\u200B \u200E' });
+
+  expectFieldErrors(response, { fullName: 'required' });
+});
+
 test('a password is never trimmed', async () => {
   const password = ` ${ACCOUNT.password} `;
   await postRegistration({ password });
