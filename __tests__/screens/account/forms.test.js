@@ -78,7 +78,9 @@ test('Create account links to the privacy policy and keeps the typed text', asyn
 test('an unpublished legal page gets no link', async () => {
   await openAsVisitor('CreateAccount', { 'GET /pages/privacy': PRIVACY_PAGE });
 
-  await waitFor(() => expect(screen.queryByText(/^Terms/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^Terms/)).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Privacy policy')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createSession } from '../../src/accounts/sessions.js';
+import { readMailedCode } from '../fixtures/memberships.js';
 import {
   createStaffReply,
   createUserMessage,
@@ -153,15 +154,25 @@ describe('an ended session', () => {
       token: await createSession(server.context, user.id),
     });
     const disconnection = waitForEvent(otherSocket, 'disconnect');
-    await server.api
-      .post('/me/password')
-      .set(user.headers)
-      .send({
-        currentPassword: TEST_PASSWORD,
-        newPassword: 'another long password',
-      });
+    await server.api.post('/me/password').set(user.headers).send({
+      currentPassword: TEST_PASSWORD,
+      newPassword: 'another long password',
+    });
     expect(await disconnection).toBe('io server disconnect');
     expect(await sendMessage(socket, 'Hello')).toHaveProperty('message');
+  });
+
+  test('disconnects its socket after a password reset', async () => {
+    const { user, socket } = await connectNewUser();
+    const { email } = user;
+    const disconnection = waitForEvent(socket, 'disconnect');
+    await server.api.post('/auth/reset').send({ email });
+    const code = await readMailedCode(server, email);
+    await server.api
+      .post('/auth/reset/confirm')
+      .send({ email, code, password: 'another long password' })
+      .expect(200);
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   test('cannot send on a socket that is still open', async () => {
