@@ -1,6 +1,10 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
-import { imagePicker } from '../../src/native/imagePicker';
+import {
+  IOS_GALLERY_DISMISSAL_MS,
+  imagePicker,
+} from '../../src/native/imagePicker';
+import { setPlatform } from './setPlatform';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -9,6 +13,12 @@ jest.mock('react-native-image-picker', () => ({
 
 const buildResponse = type => ({
   assets: [{ uri: 'file:///photo', fileSize: 2000, type }],
+});
+
+beforeEach(() => setPlatform('android'));
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
 });
 
 test.each([
@@ -46,6 +56,20 @@ test.each([
   expect((await imagePicker.pickPhoto('gallery')).formDataPart.type).toBe(
     expectedType,
   );
+});
+
+test('resolves only after the iOS gallery has closed', async () => {
+  setPlatform('ios');
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValueOnce(buildResponse('image/jpg'));
+  const onPick = jest.fn();
+  imagePicker.pickPhoto('gallery').then(onPick);
+
+  await jest.advanceTimersByTimeAsync(IOS_GALLERY_DISMISSAL_MS - 1);
+  expect(onPick).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onPick).toHaveBeenCalledTimes(1);
 });
 
 test('resolves with null when cancelled', async () => {

@@ -21,7 +21,7 @@ let localNotifications;
 const emitEvent = (registerHandler, type) =>
   registerHandler.mock.lastCall[0]({
     type,
-    detail: { notification: { data: DATA } },
+    detail: { notification: NOTIFICATION },
   });
 
 beforeEach(() => {
@@ -97,3 +97,34 @@ test.each([
     );
   },
 );
+
+describe('a press that the library keeps as the initial notification', () => {
+  const readInitialData = () => {
+    notifee.getInitialNotification.mockResolvedValueOnce({
+      notification: NOTIFICATION,
+    });
+    return localNotifications.getInitialNotificationData();
+  };
+
+  test('is reported when it arrived before any listener', async () => {
+    await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
+    expect(await readInitialData()).toEqual(DATA);
+  });
+
+  test('is not reported after a listener received it', async () => {
+    localNotifications.onNotificationPress(jest.fn());
+    await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
+    expect(await readInitialData()).toBeNull();
+  });
+
+  test('is reported once', async () => {
+    await readInitialData();
+    expect(await readInitialData()).toBeNull();
+  });
+
+  test('is reported again after the same id was shown again', async () => {
+    await readInitialData();
+    await localNotifications.showNotification(NOTIFICATION);
+    expect(await readInitialData()).toEqual(DATA);
+  });
+});

@@ -2,12 +2,13 @@ import { createEmitter } from './createEmitter';
 
 /**
  * `shownNotifications` is the notification tray, in which an `id` appears once.
- * `initialData` is the data of the notification that launched the app.
+ * `initialData` is the data of the notification that launched the app, reported once.
  */
 export const createFakeLocalNotifications = ({ initialData = null } = {}) => {
   const pressEmitter = createEmitter();
   const notificationsById = new Map();
   const channelNames = {};
+  let unreadInitialData = initialData;
 
   return {
     channelNames,
@@ -30,6 +31,10 @@ export const createFakeLocalNotifications = ({ initialData = null } = {}) => {
     },
     cancelAllNotifications: async () => notificationsById.clear(),
     onNotificationPress: pressEmitter.subscribe,
-    getInitialNotificationData: async () => initialData,
+    getInitialNotificationData: async () => {
+      const data = unreadInitialData;
+      unreadInitialData = null;
+      return data;
+    },
   };
 };

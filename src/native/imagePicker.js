@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 
 const PICKER_OPTIONS = {
@@ -9,6 +10,13 @@ const PICKER_OPTIONS = {
   // A quality below 1 forces re-encoding, which also converts HEIC to JPEG.
   quality: 0.8,
 };
+
+// The iOS gallery returns its photo while it is still closing. UIKit ignores the
+// dismissal of the Modal below it during that time, which leaves the Modal stuck.
+export const IOS_GALLERY_DISMISSAL_MS = 600;
+
+const waitForGalleryDismissal = () =>
+  new Promise(resolve => setTimeout(resolve, IOS_GALLERY_DISMISSAL_MS));
 
 const ERROR_CODES = {
   permission: 'permission_denied',
@@ -40,6 +48,9 @@ export const imagePicker = {
     const asset = response.assets?.[0];
     if (!asset?.uri) {
       throw createPickerError(source, response);
+    }
+    if (Platform.OS === 'ios' && source === 'gallery') {
+      await waitForGalleryDismissal();
     }
     return {
       uri: asset.uri,

@@ -27,9 +27,13 @@ const buildChannel = ([kind, name]) => ({
 /** Must be called once, before the root component is registered. */
 export const createLocalNotifications = () => {
   const pressListeners = new Set();
+  // The library also keeps every press as the initial notification. On Android this
+  // process can outlive its activity, and the next activity would open that press again.
+  const reportedIds = new Set();
 
   const handleEvent = async ({ type, detail }) => {
-    if (type === EventType.PRESS) {
+    if (type === EventType.PRESS && pressListeners.size > 0) {
+      reportedIds.add(detail.notification.id);
       pressListeners.forEach(listener =>
         listener(detail.notification.data ?? {}),
       );
@@ -41,6 +45,7 @@ export const createLocalNotifications = () => {
 
   return {
     async showNotification({ id, kind, title, body = '', data = {} }) {
+      reportedIds.delete(id);
       await notifee.displayNotification({
         id,
         title: escapeText(title),
@@ -64,8 +69,12 @@ export const createLocalNotifications = () => {
       };
     },
     async getInitialNotificationData() {
-      const initialNotification = await notifee.getInitialNotification();
-      return initialNotification?.notification.data ?? null;
+      const { notification } = (await notifee.getInitialNotification()) ?? {};
+      if (!notification || reportedIds.has(notification.id)) {
+        return null;
+      }
+      reportedIds.add(notification.id);
+      return notification.data ?? null;
     },
   };
 };
