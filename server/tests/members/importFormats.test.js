@@ -25,6 +25,18 @@ describe('a list as a spreadsheet saves it', () => {
     ['a title row', `Liste des membres, 2027\n\n${CLEAN_LIST}`],
     ['empty rows', CLEAN_LIST.replaceAll('\n', '\n\n,,,,,,,,\n')],
     ['a repeated header', `${CLEAN_LIST}${HEADER}\n`],
+    ['a space after a closing quote', CLEAN_LIST.replace('",', '" ,')],
+    [
+      'each line in one cell',
+      CLEAN_LIST.replace(/.+/g, line => `"${line.replaceAll('"', '""')}"`),
+    ],
+    [
+      'other English headers',
+      CLEAN_LIST.replace(
+        HEADER,
+        'Name,E-mail address,Phone no.,Country,Town,Member #,Plan,Membership start date,Membership end date',
+      ),
+    ],
     ['decomposed accents', CLEAN_LIST.normalize('NFD')],
     [
       'day-first dates',
@@ -85,6 +97,7 @@ describe('a cell', () => {
       { member_number: '0042' },
       { memberNumber: null, legacyMemberNumber: '0042' },
     ],
+    [{ member_number: '="0042"' }, { legacyMemberNumber: '0042' }],
     [{ plan: 'Réduite' }, { planId: expect.any(String) }],
   ])('%j reads as %j', async (cells, expectedMember) => {
     expect(await previewCells(cells)).toMatchObject({
@@ -105,6 +118,7 @@ describe('a cell', () => {
     [{ name: '' }, 'missing_name'],
     [{ name: 'a'.repeat(121) }, 'text_too_long'],
     [{ name: 'AÃ¯ssata' }, 'garbled_text'],
+    [{ name: '?emba K?n?' }, 'garbled_text'],
     [{ email: 'awa@example' }, 'invalid_email'],
     [{ phone: '+221 77' }, 'invalid_phone'],
     [{ phone: '77 000 00 11' }, 'phone_without_country'],
@@ -133,6 +147,7 @@ describe('a whole file is refused', () => {
         `${CLEAN_LIST}Awa Ba,,,,,,,01/02/2027,12/31/2027`,
         5,
       ],
+      ['month_first_date', 'name,end,born\nAwa,03/04/2027,12/31/1980', 2],
       ['not_utf8_text', Buffer.from('name,end\nInès,2027-12-31', 'latin1')],
       ['not_utf8_text', Buffer.from(CLEAN_LIST, 'utf16le')],
       ['missing_header', ''],

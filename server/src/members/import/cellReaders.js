@@ -9,8 +9,8 @@ import { ImportFileError } from './problems.js';
 const MAX_TEXT_LENGTH = 120;
 const DEFAULT_DURATION_MONTHS = 12;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+?\d+$/i;
-// What an accent becomes when a program reads UTF-8 in another encoding and saves it again.
-const GARBLED_TEXT_PATTERN = /\uFFFD|Ã[©¨ª«¯®´§¢‰]/;
+// What a letter becomes when a program reads or saves UTF-8 in another encoding.
+const GARBLED_TEXT_PATTERN = /\uFFFD|Ã[©¨ª«¯®´§¢‰]|\?\p{L}/u;
 
 // Each reader returns its value, or calls `addProblem(code, value)`, which returns null.
 
@@ -68,7 +68,7 @@ export function readNumbers({ memberNumber, legacyMemberNumber }, addProblem) {
 }
 
 /** One month-first date refuses the file, since its other dates would be misread silently. */
-function readDate(text, line, addProblem) {
+export function readDate(text, line, addProblem) {
   const { date, isMonthFirst } = parseDate(text);
   if (isMonthFirst) {
     throw new ImportFileError(

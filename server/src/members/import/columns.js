@@ -21,9 +21,9 @@ const HEADERS_BY_FIELD = {
     'legacymembernumber, oldmembernumber, formermembernumber, anciennumber, anciennumbermembre, anciennumberadherent',
   plan: 'plan, membershipplan, membershiptype, formule, formuleadhesion, typeadhesion, tarif',
   startDate:
-    'startdate, start, validfrom, membershipstart, datedebut, debut, debutadhesion, datedebutadhesion, debutvalidite',
+    'startdate, start, validfrom, membershipstart, membershipstartdate, datedebut, debut, debutadhesion, datedebutadhesion, debutvalidite',
   endDate:
-    'enddate, end, validuntil, expiry, expirydate, expires, expirationdate, expiration, membershipend, datefin, fin, finadhesion, datefinadhesion, finvalidite, datefinvalidite, dateexpiration, echeance, dateecheance',
+    'enddate, end, validuntil, expiry, expirydate, expires, expirationdate, expiration, membershipend, membershipenddate, dateexpiry, valablejusquau, validejusquau, datefin, fin, finadhesion, datefinadhesion, finvalidite, datefinvalidite, dateexpiration, echeance, dateecheance',
   language: 'language, langue',
 };
 
@@ -36,7 +36,7 @@ const FIELD_BY_HEADER = new Map(
 );
 
 function foldHeader(header) {
-  return foldText(header.replace(/\([^()]*\)/g, ''))
+  return foldText(header.replace(/\([^()]*\)/g, '').replace('#', ' number '))
     .replace(/\b(d|de|du|l|la|et|and|of)\b/g, '')
     .replace(/\b(n|no|num|numero)\b/g, 'number')
     .replace(/\b(nom|prenom)s\b/g, '$1')

@@ -1,4 +1,5 @@
 import {
+  readDate,
   readEmail,
   readName,
   readNumbers,
@@ -13,6 +14,9 @@ import { buildProblem } from './problems.js';
 // The zero-width joiner and non-joiner are part of a spelling.
 const INVISIBLE_MARK_PATTERN = /(?!\p{Join_Control})\p{Cf}/gu;
 const PLACEHOLDER_PATTERN = /^([-–—?/]+|#?n\/a|null|none|n[ée]ant|aucune?)$/i;
+// Quotes that a trailing space keeps from the parser, and Excel's ="0042" for text.
+const QUOTED_TEXT_PATTERN = /^=?"([^"]*)"$/;
+const SLASHED_DATE_PATTERN = /^\s*\d\d?\/\d\d?\/\d{2,4}\b/;
 // The apostrophe with which an export keeps a cell from running as a formula.
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@＝＋－＠])/;
 
@@ -22,6 +26,7 @@ function cleanCell(cell = '') {
     .replace(INVISIBLE_MARK_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
+    .replace(QUOTED_TEXT_PATTERN, '$1')
     .replace(FORMULA_ESCAPE_PATTERN, '');
   return text && !PLACEHOLDER_PATTERN.test(text) ? text : null;
 }
@@ -40,6 +45,10 @@ export function scanRecord(record, { indexByField }) {
     'endDate',
   ]);
   readPeriod(cells, record, ignoreProblem);
+  // A spreadsheet writes every date in one order, so an ignored column reveals it too.
+  record.cells
+    .filter(cell => SLASHED_DATE_PATTERN.test(cell))
+    .forEach(cell => readDate(cell, record.line, ignoreProblem));
   return readNumbers(cells, ignoreProblem).memberNumber;
 }
 

@@ -2,6 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
+import { parse as parseSync } from 'csv-parse/sync';
 import { countKnownHeaders, mapColumns } from './columns.js';
 import { ImportFileError } from './problems.js';
 
@@ -22,6 +23,22 @@ async function* splitBytes(bytes) {
   }
 }
 
+/**
+ * A spreadsheet that expects another delimiter loads each line into one cell,
+ * and quotes some of those cells when it saves them.
+ */
+function splitSingleCell(cells, delimiter) {
+  if (cells.length > 1 || !cells[0].includes(delimiter)) {
+    return cells;
+  }
+  const records = parseSync(cells[0], {
+    delimiter,
+    relax_quotes: true,
+    skip_records_with_error: true,
+  });
+  return records.length === 1 ? records[0] : cells;
+}
+
 /** Yields `{ line, cells }`, where `line` is the row number that a spreadsheet shows. */
 async function* readRecords(bytes, options) {
   const parser = parse({
@@ -38,7 +55,7 @@ async function* readRecords(bytes, options) {
   try {
     for await (const cells of Readable.from(splitBytes(bytes)).pipe(parser)) {
       line += 1;
-      yield { line, cells };
+      yield { line, cells: splitSingleCell(cells, options.delimiter) };
     }
   } catch (error) {
     if (!(error instanceof CsvError)) {
