@@ -1,6 +1,6 @@
 import { keepValue, parseFields } from '../content/parseFields.js';
 import { parseLedgerDate } from '../ledger/dates.js';
-import { registerRecordRoutes } from '../ledger/recordRoutes.js';
+import { createRecordHandlers } from '../ledger/recordHandlers.js';
 import { buildContainsPattern, parseRequiredText } from '../lib/text.js';
 import { requireProjectId } from '../projects/requireProjectId.js';
 import { fetchExpensePage, selectExpenses } from './repository.js';
@@ -35,10 +35,13 @@ export function registerStaffExpenseRoutes(router, context) {
     response.json(await listExpenses(context.database, query));
   });
 
-  registerRecordRoutes(router, context, {
-    path: '/staff/expenses',
+  const handlers = createRecordHandlers(context, {
     tableName: 'expenses',
     resourceType: 'expense',
     parseBody: (transaction, body) => parseExpense(transaction, context, body),
   });
+  router.post('/staff/expenses', handlers.handleCreate);
+  router.get('/staff/expenses/:id', handlers.handleRead);
+  router.patch('/staff/expenses/:id', handlers.handleUpdate);
+  router.delete('/staff/expenses/:id', handlers.handleDelete);
 }

@@ -1,8 +1,6 @@
 import { keepValue, parseFields } from '../content/parseFields.js';
-import { lockVersion } from '../content/versions.js';
-import { requireRecord } from '../lib/errors.js';
+import { createRecordHandlers } from '../ledger/recordHandlers.js';
 import { normalizeText, parseRequiredText } from '../lib/text.js';
-import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
 
 const PARSER_BY_FIELD = {
   nameEn: parseRequiredText,
@@ -13,73 +11,26 @@ const PARSER_BY_FIELD = {
   priceXofMinor: keepValue,
 };
 
-function createPlan({ database }, staffUser, body) {
-  return database.transaction(async transaction => {
-    const sortOrder = transaction('membership_plans').select(
-      transaction.raw('max(sort_order) + 1'),
-    );
-    const [plan] = await transaction('membership_plans')
-      .insert({ ...parseFields(body, PARSER_BY_FIELD), sortOrder })
-      .returning('*');
-    await recordAuditEvent(transaction, staffUser, {
-      action: 'create',
-      resourceType: 'plan',
-      resourceId: plan.id,
-    });
-    return plan;
-  });
-}
-
-function updatePlan({ database }, staffUser, { id, body }) {
-  return database.transaction(async transaction => {
-    const plan = await lockVersion(transaction, 'membership_plans', {
-      id,
-      version: body.version,
-    });
-    const fields = parseFields(body, PARSER_BY_FIELD);
-    const [updatedPlan] = await transaction('membership_plans')
-      .where({ id })
-      .update({ ...fields, version: plan.version + 1 })
-      .returning('*');
-    await recordAuditEvent(transaction, staffUser, {
-      action: 'update',
-      resourceType: 'plan',
-      resourceId: id,
-      changedFields: listChangedFields(plan, fields),
-    });
-    return updatedPlan;
-  });
-}
-
+/** Plans cannot be deleted, since payments and periods refer to them. */
 export function registerPlanRoutes(router, context) {
-  const selectPlans = () =>
-    context.database('membership_plans').orderBy(['sort_order', 'id']);
-
   router.get('/staff/plans', async (request, response) => {
-    response.json({ items: await selectPlans(), nextCursor: null });
+    const items = await context
+      .database('membership_plans')
+      .orderBy(['sort_order', 'id']);
+    response.json({ items, nextCursor: null });
   });
 
-  router.post('/staff/plans', async (request, response) => {
-    response
-      .status(201)
-      .json(await createPlan(context, request.staffUser, request.body));
-  });
-
-  router.get('/staff/plans/:id', async (request, response) => {
-    response.json(
-      requireRecord(
-        await selectPlans().where({ id: request.params.id }).first(),
-        'Plan',
+  const handlers = createRecordHandlers(context, {
+    tableName: 'membership_plans',
+    resourceType: 'plan',
+    parseBody: (transaction, body) => parseFields(body, PARSER_BY_FIELD),
+    buildInitialFields: transaction => ({
+      sortOrder: transaction('membership_plans').select(
+        transaction.raw('max(sort_order) + 1'),
       ),
-    );
+    }),
   });
-
-  router.patch(
-    '/staff/plans/:id',
-    async ({ staffUser, params, body }, response) => {
-      response.json(
-        await updatePlan(context, staffUser, { id: params.id, body }),
-      );
-    },
-  );
+  router.post('/staff/plans', handlers.handleCreate);
+  router.get('/staff/plans/:id', handlers.handleRead);
+  router.patch('/staff/plans/:id', handlers.handleUpdate);
 }

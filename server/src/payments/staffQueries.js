@@ -25,11 +25,14 @@ function serializeStaffPayment(payment, language) {
 }
 
 export async function listStaffPayments(context, options, language) {
-  const { q, underReview, cursor, limit } = options;
+  const { q, projectId, underReview, cursor, limit } = options;
   const query = selectPaymentDetails(context.database)
     .modify(filterPayments, options)
     .modify(await buildSearchFilter(context.database, q))
     .modify(filterByRange, 'effectiveAt', parseDateRange(context, options));
+  if (projectId) {
+    query.where('donations.projectId', projectId);
+  }
   if (underReview) {
     query.whereNotNull('reviewReason');
   }

@@ -1,5 +1,5 @@
 import { parseFields } from '../content/parseFields.js';
-import { registerRecordRoutes } from '../ledger/recordRoutes.js';
+import { createRecordHandlers } from '../ledger/recordHandlers.js';
 import { fetchPage } from '../lib/pagination.js';
 import { TRANSFER_ACCOUNT_PARSERS } from './accounts.js';
 
@@ -15,11 +15,14 @@ export function registerStaffTransferRoutes(router, context) {
     );
   });
 
-  registerRecordRoutes(router, context, {
-    path: '/staff/transfer-accounts',
+  const handlers = createRecordHandlers(context, {
     tableName: 'transfer_accounts',
     resourceType: 'transferAccount',
     parseBody: (transaction, body) =>
       parseFields(body, TRANSFER_ACCOUNT_PARSERS),
   });
+  router.post('/staff/transfer-accounts', handlers.handleCreate);
+  router.get('/staff/transfer-accounts/:id', handlers.handleRead);
+  router.patch('/staff/transfer-accounts/:id', handlers.handleUpdate);
+  router.delete('/staff/transfer-accounts/:id', handlers.handleDelete);
 }

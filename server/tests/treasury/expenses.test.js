@@ -83,6 +83,25 @@ it('publishes what staff record, correct and delete', async () => {
   ).toEqual(['create', 'update', 'delete']);
 });
 
+it('records one expense when a form is corrected and sent again', async () => {
+  const fields = {
+    clientRequestId: 'form-1',
+    date: TODAY,
+    category: 'people',
+    label: 'Nurse',
+    currency: 'EUR',
+  };
+  for (const amountMinor of [5000, 5500]) {
+    await staff.api
+      .post('/staff/expenses')
+      .send({ ...fields, amountMinor })
+      .expect(201);
+  }
+  expect((await fetchBody('/expenses')).items).toMatchObject([
+    { amountMinor: 5500 },
+  ]);
+});
+
 it('refuses a change to an outdated version', async () => {
   const { id } = await createExpense(server, { version: 2 });
   await staff.api

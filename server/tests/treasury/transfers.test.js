@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { anonymizePayments } from '../../src/payments/anonymization.js';
 import { TRANSFER_RATE_LIMIT } from '../../src/payments/createPayment.js';
+import { createProject } from '../fixtures/content.js';
 import { createDonation } from '../fixtures/payments.js';
 import {
   BANK_ACCOUNT,
@@ -247,6 +248,15 @@ describe('the staff search', () => {
     expect((await fetchStaffBody('payments', { q: 'ais%ou' })).items).toEqual(
       [],
     );
+  });
+
+  it('filters by project', async () => {
+    const { id: projectId } = await createProject(server);
+    const { id } = await createTransfer(server, { projectId });
+    await createTransfer(server);
+    expect(
+      (await fetchStaffBody('payments', { projectId })).items,
+    ).toMatchObject([{ id }]);
   });
 
   it('filters by status, method and date', async () => {

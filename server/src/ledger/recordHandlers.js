@@ -3,21 +3,30 @@ import { requireRecord } from '../lib/errors.js';
 import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
 
 /**
- * Registers the audited create, read, update and delete routes of a table that
- * has a `version` and no side effects. `parseBody(transaction, body)` returns
- * the columns to write.
+ * Returns the audited route handlers of a table that has a `version`, a
+ * `client_request_id` and no side effects. `parseBody(transaction, body)`
+ * returns the columns to write, and `buildInitialFields(transaction)` those
+ * that only an insert sets.
  */
-export function registerRecordRoutes(
-  router,
+export function createRecordHandlers(
   { database },
-  { path, tableName, resourceType, parseBody },
+  { tableName, resourceType, parseBody, buildInitialFields },
 ) {
   const audit = (transaction, staffUser, event) =>
     recordAuditEvent(transaction, staffUser, { resourceType, ...event });
 
+  /** A retry after a lost response overwrites the first attempt's row. */
   async function createRecord(transaction, { staffUser, body }) {
     const fields = await parseBody(transaction, body);
-    const [row] = await transaction(tableName).insert(fields).returning('*');
+    const [row] = await transaction(tableName)
+      .insert({
+        ...fields,
+        ...buildInitialFields?.(transaction),
+        clientRequestId: body.clientRequestId,
+      })
+      .onConflict('clientRequestId')
+      .merge(fields)
+      .returning('*');
     await audit(transaction, staffUser, {
       action: 'create',
       resourceId: row.id,
@@ -61,25 +70,20 @@ export function registerRecordRoutes(
   const runWrite = (write, request) =>
     database.transaction(transaction => write(transaction, request));
 
-  router.post(path, async (request, response) => {
-    response.status(201).json(await runWrite(createRecord, request));
-  });
-
-  router.get(`${path}/:id`, async ({ params: { id } }, response) => {
-    response.json(
-      requireRecord(
-        await database(tableName).where({ id }).first(),
-        resourceType,
-      ),
-    );
-  });
-
-  router.patch(`${path}/:id`, async (request, response) => {
-    response.json(await runWrite(updateRecord, request));
-  });
-
-  router.delete(`${path}/:id`, async (request, response) => {
-    await runWrite(deleteRecord, request);
-    response.sendStatus(204);
-  });
+  return {
+    async handleCreate(request, response) {
+      response.status(201).json(await runWrite(createRecord, request));
+    },
+    async handleRead({ params: { id } }, response) {
+      const row = await database(tableName).where({ id }).first();
+      response.json(requireRecord(row, resourceType));
+    },
+    async handleUpdate(request, response) {
+      response.json(await runWrite(updateRecord, request));
+    },
+    async handleDelete(request, response) {
+      await runWrite(deleteRecord, request);
+      response.sendStatus(204);
+    },
+  };
 }
