@@ -1,3 +1,4 @@
+import { validateFileName } from '../../src/native/validateFileName';
 import { downloadBlob } from './downloadBlob';
 
 /**
@@ -11,6 +12,7 @@ export const createFakeFiles = ({ stallTimeoutMs } = {}) => {
     blobsByFileName,
     documentsDirectory: '/documents',
     downloadFile: async ({ fileName, ...request }) => {
+      validateFileName(fileName);
       const blob = await downloadBlob({ ...request, stallTimeoutMs });
       blobsByFileName.set(fileName, blob);
     },
