@@ -73,5 +73,3 @@ export function createDatabase(databaseUrl, logger) {
     postProcessResponse: convertResult,
   });
 }
-
-export { migrateDatabase } from './migrations.js';
