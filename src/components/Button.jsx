@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { ActivityIndicator, Animated, StyleSheet } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { colors, durationsMs, radii, shadows, sizes, spacing } from '../theme';
+import {
+  colors,
+  maxFontScales,
+  durationsMs,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
@@ -79,6 +87,9 @@ export const Button = ({
         )}
         <AppText
           variant={getTextVariant(isLink, isSmall)}
+          maxFontSizeMultiplier={
+            isLink && isSmall ? undefined : maxFontScales.button
+          }
           color={color}
           align="center"
           style={[styles.label, isSmall && !isLink && styles.smallLabel]}

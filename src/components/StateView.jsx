@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xxl,
     paddingBottom: 56,
   },
-  fullWidth: { paddingHorizontal: 0, paddingTop: 0 },
+  fullWidth: { paddingHorizontal: spacing.sm },
   halo: {
     marginBottom: spacing.md,
     padding: spacing.xl,

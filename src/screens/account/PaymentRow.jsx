@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { getPaymentDate } from '../../utils/getPaymentDate';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
@@ -35,6 +36,7 @@ export const PaymentRow = ({
   const { formatMoney, formatShortDate } = useFormatters();
   const { kind, status, amountMinor, refundedMinor, currency } = payment;
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const amount = formatMoney(amountMinor, currency, { exact: true });
   const date = keepOnOneLine(formatShortDate(getPaymentDate(payment)));
   const isUnpaidTransfer = payment.method === 'transfer' && !payment.paidAt;
@@ -48,12 +50,13 @@ export const PaymentRow = ({
       label={[title, subtitle, amount, t(`common:statuses.${status}`)].join(
         ', ',
       )}
-      trailing={
+      trailing={null}
+      value={
         <View style={styles.summary}>
           <AppText variant="bodyStrong" align="right">
             {amount}
           </AppText>
-          <StatusBadge status={status} style={styles.badge} />
+          <StatusBadge status={status} style={!isLargeText && styles.badge} />
         </View>
       }
       onPress={() =>

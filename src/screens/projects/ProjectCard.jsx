@@ -8,6 +8,7 @@ import { CoverImage } from '../../components/CoverImage';
 import { ProgressBar } from '../../components/ProgressBar';
 import { DomainTag, StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { ProjectLocation } from './ProjectLocation';
 import { useProgressTexts } from './useProgressTexts';
@@ -17,6 +18,7 @@ export const ProjectCard = ({ project, coverHeight = 150, style }) => {
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const { raised, goal, percent, label } = useProgressTexts(project);
+  const isLargeText = useIsLargeText();
   const { id, title, domain, status, currency, locationText } = project;
   // "F CFA" is too long to repeat on one line.
   const shortGoal =
@@ -45,8 +47,8 @@ export const ProjectCard = ({ project, coverHeight = 150, style }) => {
           {locationText ? <ProjectLocation text={locationText} /> : null}
         </View>
         <ProgressBar percent={project.percentRaised} label={label} />
-        <View style={styles.figures}>
-          <AppText variant="bodyStrong" style={styles.raised}>
+        <View style={!isLargeText && styles.figures}>
+          <AppText variant="bodyStrong" style={!isLargeText && styles.raised}>
             {raised}{' '}
             <AppText variant="small" color="textMuted">
               {t('projects.ofGoal', { goal: shortGoal })}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
 import { useProgressTexts } from './useProgressTexts';
 
@@ -11,10 +12,11 @@ export const ProjectProgress = ({ project }) => {
   const { t } = useTranslation('donations');
   const { formatNumber } = useFormatters();
   const { raised, goal, percent, label } = useProgressTexts(project);
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.panel}>
-      <View style={styles.figures}>
+      <View style={!isLargeText && styles.figures}>
         <View style={styles.raised}>
           <AppText variant="display" color="navy" style={styles.amount}>
             {raised}
@@ -48,12 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.background,
   },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    columnGap: spacing.sm,
-  },
+  figures: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   raised: {
     flexGrow: 1,
     flexShrink: 1,

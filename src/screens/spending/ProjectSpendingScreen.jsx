@@ -10,6 +10,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useExpenses, useSpending } from '../../hooks/useSpending';
 import { spacing } from '../../theme';
+import { keepOnOneLine } from '../../utils/keepOnOneLine';
 import { describeCategory } from './expenseCategories';
 import { SpendingCard } from './SpendingCard';
 
@@ -22,7 +23,7 @@ const ExpenseRow = ({ expense }) => {
       icon={icon}
       tone={tone}
       title={expense.label}
-      subtitle={`${name} · ${formatDate(expense.date)}`}
+      subtitle={`${name} · ${keepOnOneLine(formatDate(expense.date))}`}
     >
       <AppText variant="bodyStrong" color="navy">
         {formatMoney(expense.amountMinor, expense.currency, { exact: true })}

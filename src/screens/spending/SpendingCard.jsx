@@ -5,24 +5,29 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing, tones } from '../../theme';
 import { describeCategory } from './expenseCategories';
 
-const AmountRow = ({ label, amount, color, variant = 'label' }) => (
-  <View accessible style={styles.row}>
-    {color && <View style={[styles.dot, { backgroundColor: color }]} />}
-    <AppText
-      variant={color ? 'small' : 'body'}
-      color="textBody"
-      style={styles.label}
-    >
-      {label}
-    </AppText>
-    <AppText variant={variant} align="right" style={styles.amount}>
-      {amount}
-    </AppText>
-  </View>
-);
+const AmountRow = ({ label, amount, color, variant = 'label' }) => {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View accessible style={styles.row}>
+      {color && <View style={[styles.dot, { backgroundColor: color }]} />}
+      <View style={[styles.texts, !isLargeText && styles.row]}>
+        <AppText
+          variant={color ? 'small' : 'body'}
+          color="textBody"
+          style={!isLargeText && styles.texts}
+        >
+          {label}
+        </AppText>
+        <AppText variant={variant}>{amount}</AppText>
+      </View>
+    </View>
+  );
+};
 
 /** Raised, spent and remaining, with a bar that divides the money by category. */
 export const SpendingCard = ({ spending, style }) => {
@@ -91,6 +96,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
-  label: { flex: 1 },
-  amount: { maxWidth: '60%' },
+  texts: { flex: 1 },
 });

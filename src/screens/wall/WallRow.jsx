@@ -6,9 +6,8 @@ import { Avatar } from '../../components/Avatar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
+import { keepOnOneLine } from '../../utils/keepOnOneLine';
 import { getDonationTargetName } from './getDonationTargetName';
-
-const NBSP = '\u00A0';
 
 // Line breaks would let one entry fill several screens of the wall.
 const joinLines = text => text.replace(/[\n\v\f\r\u2028\u2029]\s*/g, ' ');
@@ -21,7 +20,7 @@ export const WallRow = ({ entry, showTarget = true, action, style }) => {
   const isLargeText = useIsLargeText();
   const caption = [
     showTarget && getDonationTargetName(entry, t),
-    formatRelativeTime(paidAt).replace(/ /g, NBSP),
+    keepOnOneLine(formatRelativeTime(paidAt)),
   ].filter(Boolean);
 
   return (
