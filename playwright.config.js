@@ -37,7 +37,7 @@ module.exports = defineConfig({
   timeout: 300_000,
   expect: { timeout: 45_000 },
   use: {
-    launchOptions: { executablePath },
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
     actionTimeout: 45_000,
     navigationTimeout: 90_000,
     locale: 'en-GB',
@@ -45,7 +45,13 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'preview', testDir: 'e2e/preview', use: phone },
+    { name: 'setup', testDir: 'e2e/setup' },
+    {
+      name: 'preview',
+      testDir: 'e2e/preview',
+      dependencies: ['setup'],
+      use: phone,
+    },
     {
       name: 'back-office',
       testDir: 'e2e/back-office',
@@ -54,6 +60,8 @@ module.exports = defineConfig({
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
+      dependencies: ['setup'],
+      fullyParallel: true,
       use: {
         ...phone,
         deviceScaleFactor: 2,

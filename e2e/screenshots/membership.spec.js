@@ -59,7 +59,9 @@ describeInEachLanguage(() => {
   });
 
   test('joining', async ({ user, server, page }) => {
-    const { session } = await user.create('createUserWithPhoto');
+    const { session } = await user.create('createUser', {
+      photoId: await server.runFixture('storePortrait'),
+    });
     await user.openAccount({}, 'membership.joinTitle');
     await user.capture('membership-signed-out', 'membership.signInToJoin');
     await user.openAccount({ session });

@@ -3,6 +3,9 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { findTextDefects } from './findTextDefects';
+import { FONT_SCALE } from './fontScale';
+
 const SCREENSHOTS_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const COMPARISON_INTERVAL_MS = 250;
 
@@ -22,11 +25,15 @@ const trackPendingImages = page => {
 
 /**
  * Returns `captureScreenshot(name)`, which saves the screen once its images
- * have loaded and two consecutive frames are equal.
+ * have loaded and two consecutive frames are equal. A broken or clipped word
+ * fails the test without stopping it.
  */
 export const createScreenshotCapturer = (page, language) => {
   const pendingImages = trackPendingImages(page);
-  const outputDirectory = path.join(SCREENSHOTS_DIRECTORY, language);
+  const outputDirectory = path.join(
+    SCREENSHOTS_DIRECTORY,
+    FONT_SCALE === 1 ? language : `${language}-${FONT_SCALE}x`,
+  );
 
   return async name => {
     let frame = Buffer.alloc(0);
@@ -43,5 +50,8 @@ export const createScreenshotCapturer = (page, language) => {
       .toBe(true);
     await mkdir(outputDirectory, { recursive: true });
     await writeFile(path.join(outputDirectory, `${name}.png`), frame);
+    expect
+      .soft(await page.evaluate(findTextDefects), `text of screen ${name}`)
+      .toEqual([]);
   };
 };

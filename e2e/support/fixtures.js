@@ -13,18 +13,20 @@ const buildQueryString = ({ session, permissions, ...options }) =>
     ...(session && { session: JSON.stringify(session) }),
   });
 
+const provideServer = async ({}, use) => {
+  const server = await forkTestServer();
+  await use(server);
+  await server.stop();
+};
+
 export const test = baseTest.extend({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
   /** `{ url, runFixture }` of a server with an empty database of its own. */
-  server: [
-    async ({}, use) => {
-      const server = await forkTestServer();
-      await use(server);
-      await server.stop();
-    },
-    { timeout: START_TIMEOUT_MS },
-  ],
+  server: [provideServer, { timeout: START_TIMEOUT_MS }],
+
+  /** One server for all the tests of a worker. */
+  workerServer: [provideServer, { scope: 'worker', timeout: START_TIMEOUT_MS }],
 
   previewUrl: [
     async ({}, use) => {
