@@ -1,5 +1,6 @@
 import { addToDate, getStartOfDay, getToday } from '../lib/dates.js';
 import { combineTotals, CURRENCIES } from '../lib/money.js';
+import { prepareStatement } from '../lib/preparedStatements.js';
 
 /** Adds signed changes to the running totals of a project, or of the general fund. */
 export async function addToDonationTotals(
@@ -63,5 +64,6 @@ export function sumUserDonationsThisYear(context, userId) {
     .where('paidAt', '>=', getStartOfDay(firstDate, config.timeZone))
     .where('paidAt', '<', getStartOfDay(nextFirstDate, config.timeZone))
     .groupBy('currency')
-    .orderBy('currency');
+    .orderBy('currency')
+    .modify(prepareStatement, 'sumUserDonationsThisYear');
 }

@@ -1,4 +1,7 @@
 import { fetchPage } from '../lib/pagination.js';
+import { prepareStatement } from '../lib/preparedStatements.js';
+
+const WALL_ORDER = { paidAt: 'donations.wall_listed_at', id: 'donations.id' };
 
 /** Selects wall entries, hidden ones included. Every selected column is public. */
 export function selectWallEntries(database) {
@@ -20,14 +23,29 @@ export function selectWallEntries(database) {
     .whereRaw('wall_listed_at IS NOT NULL');
 }
 
+function selectVisibleEntries(database, projectId) {
+  return selectWallEntries(database)
+    .whereRaw('NOT hidden_from_wall')
+    .where(projectId ? { 'donations.projectId': projectId } : {});
+}
+
 export function listWallEntries(database, { projectId, cursor, limit }) {
-  const query = selectWallEntries(database).whereRaw('NOT hidden_from_wall');
-  if (projectId) {
-    query.where('donations.projectId', projectId);
-  }
-  return fetchPage(query, {
+  return fetchPage(selectVisibleEntries(database, projectId), {
     cursor,
     limit,
-    orderBy: { paidAt: 'donations.wall_listed_at', id: 'donations.id' },
+    orderBy: WALL_ORDER,
   });
+}
+
+/** `count` is written into the SQL, since PostgreSQL plans a bound LIMIT again on every run. */
+export function listRecentWallEntries(database, { projectId, count }) {
+  return selectVisibleEntries(database, projectId)
+    .orderBy(
+      Object.values(WALL_ORDER).map(column => ({ column, order: 'desc' })),
+    )
+    .limit(count, { skipBinding: true })
+    .modify(
+      prepareStatement,
+      `listRecentWallEntries:${count}:${projectId ? 'project' : 'all'}`,
+    );
 }

@@ -1,4 +1,5 @@
 import { fetchPage } from '../lib/pagination.js';
+import { prepareStatement } from '../lib/preparedStatements.js';
 
 export const DONATABLE_STATUSES = ['planned', 'ongoing'];
 
@@ -61,12 +62,14 @@ export async function listFeaturedProjects(database) {
 export function findPublishedProject(database, projectId) {
   return selectPublishedProjects(database)
     .where('projects.id', projectId)
-    .first('projects.body');
+    .first('projects.body')
+    .modify(prepareStatement, 'findPublishedProject');
 }
 
 export function listProjectUpdates(database, projectId) {
   return database('project_updates')
     .select('id', 'projectId', 'date', 'title', 'body', 'imageIds')
     .where({ projectId, published: true })
-    .orderByRaw('date DESC, published_at DESC, id DESC');
+    .orderByRaw('date DESC, published_at DESC, id DESC')
+    .modify(prepareStatement, 'listProjectUpdates');
 }

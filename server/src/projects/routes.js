@@ -1,4 +1,4 @@
-import { listWallEntries } from '../donations/wall.js';
+import { listRecentWallEntries } from '../donations/wall.js';
 import { requireRecord } from '../lib/errors.js';
 import { resolveImageUrls } from '../lib/richText.js';
 import { getShareUrl } from '../sharing/urls.js';
@@ -26,10 +26,13 @@ export function registerProjectRoutes(router, { database, config }) {
 
   router.get('/projects/:id', async (request, response) => {
     const projectId = request.params.id;
-    const [project, updates, wall] = await Promise.all([
+    const [project, updates, recentDonations] = await Promise.all([
       findPublishedProject(database, projectId),
       listProjectUpdates(database, projectId),
-      listWallEntries(database, { projectId, limit: RECENT_DONATION_COUNT }),
+      listRecentWallEntries(database, {
+        projectId,
+        count: RECENT_DONATION_COUNT,
+      }),
     ]);
     requireRecord(project, 'Project');
     response.json({
@@ -37,7 +40,7 @@ export function registerProjectRoutes(router, { database, config }) {
       body: resolveImageUrls(config, project.body),
       shareUrl: getShareUrl(config, 'projects', project.id),
       updates: updates.map(update => serializeProjectUpdate(config, update)),
-      recentDonations: wall.items,
+      recentDonations,
     });
   });
 }
