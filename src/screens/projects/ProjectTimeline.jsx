@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { ExpandableImage } from '../../components/ExpandableImage';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, radii, spacing } from '../../theme';
+
+// The timeline is not virtualised, and every mounted update downloads its images.
+const UPDATE_BATCH_SIZE = 10;
 
 const UpdateImages = ({ update: { imageUrls, title }, domain }) => {
   const isSingle = imageUrls.length === 1;
@@ -50,6 +55,7 @@ const TimelineEntry = ({ update, domain, isLatest }) => {
 
 export const ProjectTimeline = ({ project: { updates, domain } }) => {
   const { t } = useTranslation('donations');
+  const [visibleCount, setVisibleCount] = useState(UPDATE_BATCH_SIZE);
   return (
     <>
       <SectionHeader title={t('project.updates')} />
@@ -57,7 +63,7 @@ export const ProjectTimeline = ({ project: { updates, domain } }) => {
         {updates.length === 0 && (
           <AppText color="textMuted">{t('project.noUpdates')}</AppText>
         )}
-        {updates.map((update, index) => (
+        {updates.slice(0, visibleCount).map((update, index) => (
           <TimelineEntry
             key={update.id}
             update={update}
@@ -66,6 +72,13 @@ export const ProjectTimeline = ({ project: { updates, domain } }) => {
           />
         ))}
       </View>
+      {updates.length > visibleCount && (
+        <Button
+          variant="link"
+          label={t('project.earlierUpdates')}
+          onPress={() => setVisibleCount(visibleCount + UPDATE_BATCH_SIZE)}
+        />
+      )}
     </>
   );
 };
