@@ -9,6 +9,7 @@ import {
 import { useApiClient } from '../../src/hooks/useApiClient';
 import { useConfig } from '../../src/hooks/useConfig';
 import { useCursorQuery } from '../../src/hooks/useCursorQuery';
+import { DAY_MS } from '../../src/utils/durations';
 import { setAppState } from '../support/appState';
 import { buildSession } from '../support/createTestDevice';
 import { renderHookWithRuntime } from '../support/renderWithRuntime';
@@ -19,7 +20,6 @@ import {
 } from '../support/startStubServer';
 import { waitForPendingWrites } from '../support/waitForPendingWrites';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const item = { title: 'A well in Thiès' };
 
 const waitForQuery = (app, expected) =>

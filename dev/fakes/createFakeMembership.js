@@ -1,4 +1,5 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../src/utils/durations';
+
 const EXPIRING_DAY_COUNT = 30;
 
 // 29 February has no anniversary in the following year.

@@ -1,4 +1,5 @@
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
+import { DAY_MS } from '../utils/durations';
 
 /** Query `meta`: keep the data in storage for 90 days after its last fetch. */
 export const PERSISTED = { persistence: 'expiring' };
@@ -8,7 +9,7 @@ export const PERSISTED_UNTIL_SIGN_OUT = { persistence: 'permanent' };
 
 /** Changing this discards every stored query, the offline membership card included. */
 const CACHE_VERSION = '1';
-const MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 90 * DAY_MS;
 const MAX_PERSISTED_PAGE_COUNT = 3;
 
 // Android cannot read large values. A UTF-16 code unit takes at most 3 bytes in UTF-8.

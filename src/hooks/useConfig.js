@@ -2,9 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { PERSISTED } from '../api/queryPersistence';
 import { fetchConfig } from '../services/configService';
+import { MINUTE_MS } from '../utils/durations';
 import { useApiClient } from './useApiClient';
 
-const CONFIG_STALE_TIME_MS = 10 * 60 * 1000;
+const CONFIG_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export const configKeys = { all: ['config'] };
 

@@ -16,7 +16,7 @@ export const membershipKeys = {
   current: buildAccountKey('membership'),
   card: buildAccountKey('member-card'),
   // A plan's `endDateIfPaidToday` depends on the caller.
-  plans: (currency, isSignedIn) =>
+  buildPlans: (currency, isSignedIn) =>
     isSignedIn ? buildAccountKey('plans', currency) : ['plans', currency],
 };
 
@@ -43,7 +43,7 @@ export const useMembershipPlans = currency => {
   const apiClient = useApiClient();
   const { isSignedIn } = useSession();
   return useQuery({
-    queryKey: membershipKeys.plans(currency, isSignedIn),
+    queryKey: membershipKeys.buildPlans(currency, isSignedIn),
     queryFn: ({ signal }) => fetchPlans(apiClient, { currency, signal }),
     meta: PERSISTED,
   });

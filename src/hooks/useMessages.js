@@ -11,7 +11,7 @@ import { useSession } from './useSession';
 
 export const messageKeys = {
   thread: buildAccountKey('messages'),
-  attachment: messageId => buildAccountKey('attachment', messageId),
+  buildAttachment: messageId => buildAccountKey('attachment', messageId),
 };
 
 /** The conversation, newest first. */
@@ -28,7 +28,7 @@ export const useAttachmentUri = (messageId, url) => {
   const { files } = useAdapters();
   const { token } = useSession();
   return useQuery({
-    queryKey: messageKeys.attachment(messageId),
+    queryKey: messageKeys.buildAttachment(messageId),
     queryFn: ({ signal }) =>
       loadAttachment(files, { messageId, url, token, signal }),
     staleTime: Infinity,

@@ -5,13 +5,13 @@ import { fetchNewsItem, fetchNewsPage } from '../services/newsService';
 import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 
-export const newsKeys = {
+const newsKeys = {
   list: ['news', 'list'],
-  detail: newsId => ['news', 'detail', newsId],
+  buildDetail: newsId => ['news', 'detail', newsId],
 };
 
 export const buildNewsItemQuery = (apiClient, newsId) => ({
-  queryKey: newsKeys.detail(newsId),
+  queryKey: newsKeys.buildDetail(newsId),
   queryFn: ({ signal }) => fetchNewsItem(apiClient, { newsId, signal }),
   meta: PERSISTED,
 });

@@ -13,7 +13,7 @@ import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 import { unreadCountsKey } from './useUnreadCounts';
 
-export const notificationKeys = {
+const notificationKeys = {
   inbox: buildAccountKey('notifications'),
   prefs: buildAccountKey('notificationPrefs'),
 };

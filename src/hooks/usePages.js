@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { PERSISTED } from '../api/queryPersistence';
-import { fetchPageBySlug, fetchPageList } from '../services/pagesService';
+import { fetchPageBySlug, fetchPageList } from '../services/pageService';
 import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 import { useLanguage } from './useLanguage';
 
-export const pageKeys = {
-  list: language => ['pages', language, 'list'],
-  detail: (language, slug) => ['pages', language, 'detail', slug],
+const pageKeys = {
+  buildList: language => ['pages', language, 'list'],
+  buildDetail: (language, slug) => ['pages', language, 'detail', slug],
 };
 
 export const usePageList = () => {
   const apiClient = useApiClient();
   const { language } = useLanguage();
   return useCursorQuery({
-    queryKey: pageKeys.list(language),
+    queryKey: pageKeys.buildList(language),
     fetchPage: page => fetchPageList(apiClient, page),
     meta: PERSISTED,
   });
@@ -25,7 +25,7 @@ export const usePage = slug => {
   const apiClient = useApiClient();
   const { language } = useLanguage();
   return useQuery({
-    queryKey: pageKeys.detail(language, slug),
+    queryKey: pageKeys.buildDetail(language, slug),
     queryFn: ({ signal }) => fetchPageBySlug(apiClient, { slug, signal }),
     meta: PERSISTED,
   });

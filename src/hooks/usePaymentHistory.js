@@ -7,8 +7,8 @@ import {
 import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 
-export const paymentHistoryKeys = {
-  payments: kind => buildAccountKey('payment-history', kind ?? 'all'),
+const paymentHistoryKeys = {
+  buildPayments: kind => buildAccountKey('payment-history', kind ?? 'all'),
   donations: buildAccountKey('donation-history'),
 };
 
@@ -16,7 +16,7 @@ export const paymentHistoryKeys = {
 export const useMyPayments = kind => {
   const apiClient = useApiClient();
   return useCursorQuery({
-    queryKey: paymentHistoryKeys.payments(kind),
+    queryKey: paymentHistoryKeys.buildPayments(kind),
     fetchPage: page => fetchMyPaymentsPage(apiClient, { ...page, kind }),
     meta: PERSISTED,
   });

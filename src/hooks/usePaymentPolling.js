@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { isPaidStatus, usePayment } from './usePayment';
 
 export const POLL_INTERVAL_MS = 3_000;
@@ -38,14 +38,7 @@ export const usePaymentPolling = paymentId => {
     return () => clearTimeout(timer);
   }, [periodIndex]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        restartPolling();
-      }
-    });
-    return () => subscription.remove();
-  }, [restartPolling]);
+  useEffect(() => subscribeToForeground(restartPolling), [restartPolling]);
 
   return { query, isPolling, restartPolling };
 };

@@ -1,13 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { AppState } from 'react-native';
 
+import { DAY_MS, MINUTE_MS } from '../utils/durations';
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useIsOffline } from './useConnectivity';
 import { useSyncPayment } from './usePayment';
 import { useRuntime } from './useRuntime';
 import { useStoredPayments } from './useStoredPayments';
 
-const MINUTE_MS = 60 * 1000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** A younger payment reopens its status screen at launch. */
 const RESUME_TIMEOUT_MS = 30 * MINUTE_MS;
 /**
@@ -76,11 +75,6 @@ export const usePendingPaymentRecovery = () => {
     };
 
     recoverPayments();
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        recoverPayments();
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(recoverPayments);
   }, [isOffline, listPayments, navigationRef, syncPayment]);
 };

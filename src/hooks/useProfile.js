@@ -12,7 +12,7 @@ import { membershipKeys } from './useMembership';
 import { useRuntime } from './useRuntime';
 import { useSession } from './useSession';
 
-export const profileKeys = { current: buildAccountKey('profile') };
+const profileKeys = { current: buildAccountKey('profile') };
 
 /** Refreshes the session's `user`, which is the copy that screens read. */
 export const useProfileQuery = () => {

@@ -2,7 +2,7 @@ import { noop } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { downloadReportFile } from '../services/reportsService';
+import { downloadReportFile } from '../services/reportService';
 import { reportDownloadsStore } from '../stores/reportDownloadsStore';
 import { useAdapters } from './useAdapters';
 import { usePersistedStoreApi } from './usePersistedStore';
@@ -21,9 +21,9 @@ const buildFileName = ({ id, title }) => {
   return `${getDirectoryName(id)}/${words.join('-').slice(0, 80)}.pdf`;
 };
 
-const getStatus = ({ report, savedCopy, transfer }) => {
-  if (transfer) {
-    return transfer.hasFailed ? 'failed' : 'downloading';
+const getStatus = ({ report, savedCopy, attempt }) => {
+  if (attempt) {
+    return attempt.hasFailed ? 'failed' : 'downloading';
   }
   if (!savedCopy) {
     return 'remote';
@@ -38,8 +38,8 @@ export const useReportDownload = report => {
   const reportId = report.id;
   const store = usePersistedStoreApi(reportDownloadsStore);
   const savedCopy = useStore(store, state => state.savedCopies[reportId]);
-  const transfer = useStore(store, state => state.transfers[reportId]);
-  const { setSavedCopy, setTransfer } = store.getState();
+  const attempt = useStore(store, state => state.attempts[reportId]);
+  const { setSavedCopy, setAttempt } = store.getState();
 
   // A restored backup brings back the store but not the files.
   const forgetMissingFile = useCallback(async () => {
@@ -54,7 +54,7 @@ export const useReportDownload = report => {
 
   /** Resolves with the file's name, or with null after a failure, a cancellation or a duplicate call. */
   const downloadReport = async () => {
-    if (store.getState().transfers[reportId]?.controller) {
+    if (store.getState().attempts[reportId]?.controller) {
       return null;
     }
     const fileName = savedCopy?.fileName ?? buildFileName(report);
@@ -63,11 +63,11 @@ export const useReportDownload = report => {
     const onProgress = fraction => {
       if (fraction * 100 >= percent + PROGRESS_STEP_PERCENT) {
         percent = Math.floor(fraction * 100);
-        setTransfer(reportId, { controller, percent });
+        setAttempt(reportId, { controller, percent });
       }
     };
 
-    setTransfer(reportId, { controller, percent });
+    setAttempt(reportId, { controller, percent });
     try {
       await downloadReportFile(adapters, {
         reportId,
@@ -76,29 +76,29 @@ export const useReportDownload = report => {
         signal: controller.signal,
       });
     } catch {
-      setTransfer(
+      setAttempt(
         reportId,
         controller.signal.aborted ? null : { hasFailed: true },
       );
       return null;
     }
     setSavedCopy(reportId, { fileName, report });
-    setTransfer(reportId, null);
+    setAttempt(reportId, null);
     return fileName;
   };
 
   const removeCopy = async () => {
     await files.deleteDirectory(getDirectoryName(reportId));
-    setTransfer(reportId, null);
+    setAttempt(reportId, null);
     await setSavedCopy(reportId, null);
   };
 
   return {
-    status: getStatus({ report, savedCopy, transfer }),
-    percent: transfer?.percent,
+    status: getStatus({ report, savedCopy, attempt }),
+    percent: attempt?.percent,
     savedFileName: savedCopy?.fileName,
     downloadReport,
-    cancelDownload: () => transfer.controller.abort(),
+    cancelDownload: () => attempt.controller.abort(),
     removeCopy,
   };
 };

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { PERSISTED } from '../api/queryPersistence';
-import { fetchReportPage } from '../services/reportsService';
+import { fetchReportPage } from '../services/reportService';
 import { reportDownloadsStore } from '../stores/reportDownloadsStore';
 import { useApiClient } from './useApiClient';
 import { useIsOffline } from './useConnectivity';
 import { useCursorQuery } from './useCursorQuery';
 import { usePersistedStore } from './usePersistedStore';
 
-export const reportKeys = { list: ['reports', 'list'] };
+const reportKeys = { list: ['reports', 'list'] };
 
 const appendSavedReports = (reports, savedCopies) => {
   const unlistedReports = Object.values(savedCopies)

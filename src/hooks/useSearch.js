@@ -9,8 +9,8 @@ export const MAX_SEARCH_LENGTH = 200;
 const MIN_SEARCH_LENGTH = 2;
 const DEBOUNCE_DELAY_MS = 250;
 
-export const searchKeys = {
-  results: (language, searchText) => ['search', language, searchText],
+const searchKeys = {
+  buildResults: (language, searchText) => ['search', language, searchText],
 };
 
 /**
@@ -26,7 +26,7 @@ export const useSearch = inputText => {
     Math.min(trimmedText.length, searchText.length) >= MIN_SEARCH_LENGTH;
 
   const query = useQuery({
-    queryKey: searchKeys.results(language, searchText),
+    queryKey: searchKeys.buildResults(language, searchText),
     queryFn: async ({ signal }) => ({
       searchText,
       groups: await fetchSearchResults(apiClient, { searchText, signal }),

@@ -6,7 +6,7 @@ import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 import { usePaymentDefaults } from './usePaymentDefaults';
 
-export const spendingKeys = {
+const spendingKeys = {
   buildSummary: params => ['spending', 'summary', params],
   buildExpenses: projectId => ['spending', 'expenses', { projectId }],
 };

@@ -15,7 +15,7 @@ import { paymentKeys, useSyncPayment } from './usePayment';
 import { useSession } from './useSession';
 import { useStoredPayments } from './useStoredPayments';
 
-export const transferKeys = {
+const transferKeys = {
   buildDetail: (paymentId, isSignedIn) => [
     ...paymentKeys.buildDetail(paymentId, isSignedIn),
     'transfer',

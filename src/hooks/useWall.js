@@ -3,7 +3,7 @@ import { fetchWallPage } from '../services/wallService';
 import { useApiClient } from './useApiClient';
 import { useCursorQuery } from './useCursorQuery';
 
-export const wallKeys = { buildList: projectId => ['wall', { projectId }] };
+const wallKeys = { buildList: projectId => ['wall', { projectId }] };
 
 /** The whole wall, or the entries of one project. */
 export const useWall = projectId => {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { flagDonation } from '../services/flagsService';
+import { flagDonation } from '../services/wallService';
 import { flaggedDonationsStore } from '../stores/flaggedDonationsStore';
 import { useApiClient } from './useApiClient';
 import { usePersistedStore } from './usePersistedStore';

@@ -6,11 +6,11 @@ import { MyDonationsScreen } from '../screens/account/MyDonationsScreen';
 import { PaymentHistoryScreen } from '../screens/account/PaymentHistoryScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
-import { requireSession } from '../screens/auth/requireSession';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { MemberCardScreen } from '../screens/membership/MemberCardScreen';
 import { MembershipScreen } from '../screens/membership/MembershipScreen';
+import { requireSession } from './requireSession';
 
 /** @type {import('./stackRoutes').StackRoute[]} */
 export const accountRoutes = [

@@ -1,7 +1,7 @@
 import { probeReachability } from '../services/healthService';
 
-export const FIRST_PROBE_DELAY_MS = 2_000;
-export const MAX_PROBE_DELAY_MS = 30_000;
+const FIRST_PROBE_DELAY_MS = 2_000;
+const MAX_PROBE_DELAY_MS = 30_000;
 
 /**
  * While offline, probes the server with exponential backoff and calls `onRecovery`

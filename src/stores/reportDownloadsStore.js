@@ -8,7 +8,7 @@ const setEntry = (entries, key, value) => {
 
 /**
  * Both maps are keyed by report id, and null removes an entry. A saved copy is
- * `{ fileName, report }`. A transfer is `{ controller, percent }` or
+ * `{ fileName, report }`. An attempt is `{ controller, percent }` or
  * `{ hasFailed }`; it outlives its screen but not the launch.
  */
 export const reportDownloadsStore = {
@@ -18,14 +18,14 @@ export const reportDownloadsStore = {
   partialize: ({ savedCopies }) => ({ savedCopies }),
   createState: set => ({
     savedCopies: {},
-    transfers: {},
+    attempts: {},
     setSavedCopy: (reportId, savedCopy) =>
       set(state => ({
         savedCopies: setEntry(state.savedCopies, reportId, savedCopy),
       })),
-    setTransfer: (reportId, transfer) =>
+    setAttempt: (reportId, attempt) =>
       set(state => ({
-        transfers: setEntry(state.transfers, reportId, transfer),
+        attempts: setEntry(state.attempts, reportId, attempt),
       })),
   }),
 };

@@ -2,6 +2,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import {
+  NewPasswordField,
+  PasswordField,
+} from '../../components/credentials/CredentialFields';
+import { ForgotPasswordLink } from '../../components/credentials/ForgotPasswordLink';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
@@ -9,11 +14,6 @@ import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
-import {
-  ForgotPasswordLink,
-  NewPasswordField,
-  PasswordField,
-} from '../auth/CredentialFields';
 import { FormScreen } from './FormScreen';
 
 export const ChangePasswordScreen = ({ navigation }) => {

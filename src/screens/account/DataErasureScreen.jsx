@@ -3,6 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { EmailField } from '../../components/credentials/CredentialFields';
+import { ExistingCodeLink } from '../../components/credentials/ExistingCodeLink';
+import { LegalLinks } from '../../components/credentials/LegalLinks';
+import { MailedCodeField } from '../../components/credentials/MailedCodeField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
 import { Notice } from '../../components/Notice';
@@ -12,10 +16,6 @@ import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
-import { EmailField } from '../auth/CredentialFields';
-import { ExistingCodeLink } from '../auth/ExistingCodeLink';
-import { LegalLinks } from '../auth/LegalLinks';
-import { MailedCodeField } from '../auth/MailedCodeField';
 import { ErasureStatement } from './ErasureStatement';
 import { FormScreen } from './FormScreen';
 

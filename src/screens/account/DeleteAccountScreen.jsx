@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { Card } from '../../components/Card';
+import { ChainedField } from '../../components/ChainedField';
+import { PasswordField } from '../../components/credentials/CredentialFields';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
 import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
-import { ChainedField, PasswordField } from '../auth/CredentialFields';
 import { ErasureStatement } from './ErasureStatement';
 import { FormScreen } from './FormScreen';
 

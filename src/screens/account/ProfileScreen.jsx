@@ -2,6 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { ChainedField } from '../../components/ChainedField';
+import { FullNameField } from '../../components/credentials/CredentialFields';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { RowGroup } from '../../components/RowGroup';
 import { useToast } from '../../components/Toast';
@@ -9,7 +11,6 @@ import { useAccountRules } from '../../hooks/useAccountRules';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
-import { ChainedField, FullNameField } from '../auth/CredentialFields';
 import { CountryField } from './CountryField';
 import { FormScreen } from './FormScreen';
 import { MenuRow } from './MenuRow';

@@ -1,19 +1,19 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  EmailField,
+  FullNameField,
+  NewPasswordField,
+} from '../../components/credentials/CredentialFields';
+import { LegalLinks } from '../../components/credentials/LegalLinks';
+import { MailedCodeField } from '../../components/credentials/MailedCodeField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { AuthLink } from './AuthLink';
 import { AuthScreen } from './AuthScreen';
-import {
-  EmailField,
-  FullNameField,
-  NewPasswordField,
-} from './CredentialFields';
-import { LegalLinks } from './LegalLinks';
-import { MailedCodeField } from './MailedCodeField';
 import { useLeaveOnSignIn } from './useLeaveOnSignIn';
 
 export const CreateAccountScreen = ({ navigation, route }) => {

@@ -1,15 +1,18 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  EmailField,
+  NewPasswordField,
+} from '../../components/credentials/CredentialFields';
+import { ExistingCodeLink } from '../../components/credentials/ExistingCodeLink';
+import { MailedCodeField } from '../../components/credentials/MailedCodeField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { useToast } from '../../components/Toast';
 import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { AuthScreen } from './AuthScreen';
-import { EmailField, NewPasswordField } from './CredentialFields';
-import { ExistingCodeLink } from './ExistingCodeLink';
-import { MailedCodeField } from './MailedCodeField';
 import { useLeaveOnSignIn } from './useLeaveOnSignIn';
 
 export const ResetPasswordScreen = ({ route }) => {

@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  EmailField,
+  PasswordField,
+} from '../../components/credentials/CredentialFields';
+import { ForgotPasswordLink } from '../../components/credentials/ForgotPasswordLink';
 import { useAccountRules } from '../../hooks/useAccountRules';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import { AuthLink } from './AuthLink';
 import { AuthScreen } from './AuthScreen';
-import {
-  EmailField,
-  ForgotPasswordLink,
-  PasswordField,
-} from './CredentialFields';
 import { useLeaveOnSignIn } from './useLeaveOnSignIn';
 
 export const SignInScreen = ({ navigation, route }) => {

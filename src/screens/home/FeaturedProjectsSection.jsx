@@ -5,8 +5,8 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useOpenDonate } from '../../hooks/useOpenDonate';
 import { spacing } from '../../theme';
-import { useOpenDonate } from '../donate/useOpenDonate';
 import { ProjectCard } from '../projects/ProjectCard';
 
 const MAX_CARD_WIDTH = 300;

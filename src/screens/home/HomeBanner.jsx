@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { GradientBlock } from '../../components/GradientBlock';
+import { useOpenDonate } from '../../hooks/useOpenDonate';
 import { spacing } from '../../theme';
-import { useOpenDonate } from '../donate/useOpenDonate';
 
 export const HomeBanner = () => {
   const { t } = useTranslation('donations');

@@ -9,11 +9,11 @@ import { useHome } from '../../hooks/useHome';
 import { radii } from '../../theme';
 import { LatestNewsSection } from '../news/LatestNewsSection';
 import { NotificationBell } from '../notifications/NotificationBell';
-import { FoundationLinks } from '../reports/FoundationLinks';
 import { WaitingTransfers } from '../transfers/WaitingTransfers';
 import { RecentDonationsSection } from '../wall/RecentDonationsSection';
 import { DonationTotalsCard } from './DonationTotalsCard';
 import { FeaturedProjectsSection } from './FeaturedProjectsSection';
+import { FoundationLinks } from './FoundationLinks';
 import { HomeBanner } from './HomeBanner';
 
 const HomeSkeleton = () => (

@@ -7,9 +7,8 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useIsOffline } from '../../hooks/useConnectivity';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import {
   useMarkNotificationsRead,
@@ -25,12 +24,9 @@ import { SignedOutNotifications } from './SignedOutNotifications';
 
 const MarkAllReadButton = () => {
   const { t } = useTranslation('messaging');
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const { mutate: markRead, isPending } = useMarkNotificationsRead();
-  const onError = error =>
-    showToast(getErrorMessage(error), { tone: 'danger' });
 
   if (isOffline) {
     return <Notice icon="wifi-off" message={t('inbox.offline')} />;
@@ -41,7 +37,7 @@ const MarkAllReadButton = () => {
       icon="check"
       label={t('inbox.markAllRead')}
       busy={isPending}
-      onPress={() => markRead(undefined, { onError })}
+      onPress={() => markRead(undefined, { onError: showErrorToast })}
       style={styles.markAllButton}
     />
   );

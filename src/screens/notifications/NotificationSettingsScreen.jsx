@@ -8,10 +8,9 @@ import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { useToast } from '../../components/Toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useIsOffline } from '../../hooks/useConnectivity';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import {
   useNotificationPrefs,
@@ -25,12 +24,11 @@ import { SignedOutNotifications } from './SignedOutNotifications';
 
 const Toggles = ({ prefs }) => {
   const { t } = useTranslation('messaging');
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const { status } = useNotificationPermission();
   const { mutate: setToggle } = useSetNotificationToggle({
-    onError: error => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   return (

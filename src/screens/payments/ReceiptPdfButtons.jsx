@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,25 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/Toast';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useOpenPdf } from '../../hooks/useOpenPdf';
 import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { spacing } from '../../theme';
 
 export const ReceiptPdfButtons = ({ payment }) => {
   const { t } = useTranslation('donations');
-  const navigation = useNavigation();
-  const { documentViewer, sharing } = useAdapters();
+  const { sharing } = useAdapters();
+  const openPdf = useOpenPdf();
   const downloadReceipt = useReceiptFile();
   const showToast = useToast();
   const title = t('receipt.pdfTitle', { number: payment.receiptNumber });
   const onError = () => showToast(t('receipt.pdfFailed'), { tone: 'danger' });
 
   const openMutation = useMutation({
-    mutationFn: async () => {
-      const fileName = await downloadReceipt(payment);
-      if (!(await documentViewer.openPdf(fileName))) {
-        navigation.navigate('PdfViewer', { fileName, title });
-      }
-    },
+    mutationFn: async () =>
+      openPdf({ title, fileName: await downloadReceipt(payment) }),
     onError,
   });
   const shareMutation = useMutation({

@@ -12,9 +12,9 @@ import {
 import { Screen } from '../../components/Screen';
 import { ShareButton } from '../../components/ShareButton';
 import { SkeletonBlock, SkeletonText } from '../../components/Skeleton';
+import { useOpenDonate } from '../../hooks/useOpenDonate';
 import { useProject } from '../../hooks/useProjects';
 import { colors, radii, spacing } from '../../theme';
-import { useOpenDonate } from '../donate/useOpenDonate';
 import { SpendingSection } from '../spending/SpendingSection';
 import { RecentDonationsSection } from '../wall/RecentDonationsSection';
 import { ProjectOverview } from './ProjectOverview';

@@ -2,29 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/Toast';
-import { useAdapters } from '../../hooks/useAdapters';
 import { useIsOffline } from '../../hooks/useConnectivity';
+import { useOpenPdf } from '../../hooks/useOpenPdf';
 import { useReportDownload } from '../../hooks/useReportDownload';
 
 /** useReportDownload, with what a tap does and the messages that follow. */
 export const useReportActions = report => {
   const { t } = useTranslation('reading');
   const navigation = useNavigation();
-  const { documentViewer } = useAdapters();
+  const openPdf = useOpenPdf();
   const isOffline = useIsOffline();
   const showToast = useToast();
   const download = useReportDownload(report);
   const { status, savedFileName } = download;
 
-  const openFile = async fileName => {
-    try {
-      if (!(await documentViewer.openPdf(fileName))) {
-        navigation.navigate('PdfViewer', { fileName, title: report.title });
-      }
-    } catch {
-      showToast(t('reports.openFailed'), { tone: 'danger' });
-    }
-  };
+  const openFile = fileName =>
+    openPdf({ fileName, title: report.title }).catch(() =>
+      showToast(t('reports.openFailed'), { tone: 'danger' }),
+    );
 
   const downloadAndOpen = async () => {
     const fileName = await download.downloadReport();

@@ -4,10 +4,10 @@ import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { useOpenDonate } from '../../hooks/useOpenDonate';
 import { useWall } from '../../hooks/useWall';
 import { useVisibleWallEntries } from '../../hooks/useWallFlags';
-import { useOpenDonate } from '../donate/useOpenDonate';
-import { FlagEntryButton } from '../flags/FlagEntryButton';
+import { FlagEntryButton } from './FlagEntryButton';
 import { WallRow } from './WallRow';
 
 const renderEntry = ({ item }) => (

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { usePage } from '../../hooks/usePages';
 import { spacing } from '../../theme';
+import { Button } from '../Button';
 
 const PAGE_SLUGS = ['privacy', 'terms'];
 

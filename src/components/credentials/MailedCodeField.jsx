@@ -3,24 +3,24 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { useToast } from '../../components/Toast';
 import { useIsOffline } from '../../hooks/useConnectivity';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { fonts, spacing, typography } from '../../theme';
-import { ChainedField } from './CredentialFields';
+import { Button } from '../Button';
+import { ChainedField } from '../ChainedField';
+import { useToast } from '../Toast';
 
 /** The field for the code mailed to the form's `email`. `onResend(email)` requests another. */
 export const MailedCodeField = ({ onResend, onChangeEmail, ...fieldProps }) => {
   const { t } = useTranslation('accounts');
   const { values } = useFormikContext();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const resend = useMutation({
     mutationFn: () => onResend(values.email),
     onSuccess: () => showToast(t('code.resent')),
-    onError: error => showToast(getErrorMessage(error), { tone: 'danger' }),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
-import { SignedOutState } from '../../components/StateView';
-import { useSession } from '../../hooks/useSession';
+import { Header } from '../components/Header';
+import { Screen } from '../components/Screen';
+import { SignedOutState } from '../components/StateView';
+import { useSession } from '../hooks/useSession';
 
 /** Wraps a screen that needs a user. A link or an expired session can leave a visitor on it. */
 export const requireSession = PrivateScreen => {

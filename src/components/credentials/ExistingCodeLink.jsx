@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-
-import { Button } from '../../components/Button';
+import { Button } from '../Button';
 
 /**
  * Opens the code step for the form's `email` without replacing its code. The system

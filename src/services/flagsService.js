@@ -1,3 +1,0 @@
-export const flagDonation = async (apiClient, donationId) => {
-  await apiClient.post(`/donations/${donationId}/flags`);
-};
