@@ -34,12 +34,19 @@ const createRouteParams = async userId => {
   };
 };
 
+// A phone throws on these, but the test renderer accepts them.
+const findStringsOutsideText = () =>
+  screen.UNSAFE_root.findAll(({ type }) => type === 'View')
+    .flatMap(view => view.children)
+    .filter(child => typeof child === 'string');
+
 const checkLoadedScreen = async ({ runtime }) => {
   await waitFor(() => {
     expect(runtime.queryClient.isFetching()).toBe(0);
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
   });
   expectAccessibleControls();
+  expect(findStringsOutsideText()).toEqual([]);
 };
 
 test.each([

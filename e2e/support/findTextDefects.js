@@ -3,9 +3,9 @@
  * whole scrollable content. Runs in the page.
  */
 export const findTextDefects = () => {
-  // A line may break at a space or a hyphen, and an address may break anywhere.
+  // A line may break at a space or a hyphen, and an address or a bank code anywhere.
   const WORD_PATTERN = /[^ \n\-–/]+/g;
-  const ADDRESS_PATTERN = /@/;
+  const IDENTIFIER_PATTERN = /@|^[A-Z]{2}[A-Z\d.]{9,}$/;
 
   const isClippedByDesign = element =>
     element !== null &&
@@ -19,7 +19,7 @@ export const findTextDefects = () => {
     range.setEnd(textNode, index + word.length);
     const fragments = [...range.getClientRects()].filter(({ width }) => width);
     const lineCount = new Set(fragments.map(({ top }) => top)).size;
-    if (lineCount > 1 && !ADDRESS_PATTERN.test(word)) {
+    if (lineCount > 1 && !IDENTIFIER_PATTERN.test(word)) {
       return `"${word}" breaks across lines in "${textNode.data.slice(0, 40)}"`;
     }
     const isOutside = fragments.some(

@@ -39,7 +39,7 @@ export const RowContent = ({
         {children}
         {isLargeText && value ? (
           <View style={styles.valueBelow}>{value}</View>
-        ) : null}{' '}
+        ) : null}
       </View>
       {!isLargeText && value ? (
         <View style={styles.trailing}>{value}</View>

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.xs,
     padding: spacing.lg,
   },
   question: { flex: 1 },
