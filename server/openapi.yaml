@@ -2067,6 +2067,7 @@ paths:
             schema:
               allOf:
                 - $ref: '#/components/schemas/MemberDetails'
+                - $ref: '#/components/schemas/RecordCreation'
                 - type: object
                   required: [fullName, planId, startDate, endDate]
                   properties:
@@ -4649,7 +4650,7 @@ components:
             type: string,
             minLength: 1,
             maxLength: 100,
-            description: A request that repeats this value overwrites the record that the first one created.,
+            description: A random string. A POST that repeats it creates no second record.,
           }
     ExpenseCategory:
       type: string
