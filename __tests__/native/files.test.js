@@ -176,10 +176,10 @@ test('finds a report by name after the documents directory has moved', async () 
   );
 });
 
-test('deleteFile removes the file and tolerates a missing one', async () => {
+test('deleteDirectory tolerates a missing directory', async () => {
   fileSystem.contentsByPath.set(FILE_PATH, PDF_BODY);
-  await files.deleteFile(FILE_NAME);
-  await files.deleteFile(FILE_NAME);
+  await files.deleteDirectory('reports');
+  await files.deleteDirectory('reports');
   expect(await files.hasFile(FILE_NAME)).toBe(false);
 });
 
@@ -196,7 +196,7 @@ test('deleteDirectory removes only that directory', async () => {
 test.each(['', '/absolute.pdf', 'reports/../annual.pdf'])(
   'rejects the name "%s"',
   async name => {
-    await expect(files.deleteFile(name)).rejects.toThrow(
+    await expect(files.deleteDirectory(name)).rejects.toThrow(
       'fileName must be a relative path',
     );
   },

@@ -17,9 +17,6 @@ export const createFakeFiles = ({ stallTimeoutMs } = {}) => {
       blobsByFileName.set(fileName, blob);
     },
     hasFile: async fileName => blobsByFileName.has(fileName),
-    deleteFile: async fileName => {
-      blobsByFileName.delete(fileName);
-    },
     deleteDirectory: async directoryName => {
       [...blobsByFileName.keys()]
         .filter(fileName => fileName.startsWith(`${directoryName}/`))

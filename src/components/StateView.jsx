@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radii, shadows, spacing, tones } from '../theme';
@@ -61,27 +59,6 @@ export const StateView = ({
       )}
       {secondaryAction && <Button variant="link" {...secondaryAction} />}
     </View>
-  );
-};
-
-/** Prompts a visitor to sign in or create an account. */
-export const SignedOutState = stateProps => {
-  const { t } = useTranslation('common');
-  const navigation = useNavigation();
-  return (
-    <StateView
-      icon="user"
-      action={{
-        label: t('actions.signIn'),
-        size: 'regular',
-        onPress: () => navigation.navigate('SignIn'),
-      }}
-      secondaryAction={{
-        label: t('actions.createAccount'),
-        onPress: () => navigation.navigate('CreateAccount'),
-      }}
-      {...stateProps}
-    />
   );
 };
 

@@ -72,7 +72,6 @@ export const files = {
     }
   },
   hasFile: async fileName => exists(getFilePath(fileName)),
-  deleteFile: async fileName => deletePath(getFilePath(fileName)),
   deleteDirectory: async directoryName =>
     deletePath(getFilePath(directoryName)),
   getFileUri,

@@ -10,7 +10,7 @@ import { usePersistedStore } from '../hooks/usePersistedStore';
 import { projectKeys } from '../hooks/useProjects';
 import { useRuntime } from '../hooks/useRuntime';
 import { useIsSocketConnected } from '../hooks/useSocket';
-import { NOTIFICATION_KINDS } from '../screens/notifications/notificationKinds';
+import { NOTIFICATION_KINDS } from '../routes/notificationKinds';
 import { createPushService } from '../services/pushService';
 import { pushTokenStore } from '../stores/pushTokenStore';
 import { isThreadVisible } from './isThreadVisible';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../components/Header';
 import { Screen } from '../components/Screen';
-import { SignedOutState } from '../components/StateView';
+import { SignedOutState } from '../components/SignedOutState';
 import { useSession } from '../hooks/useSession';
 
 /** Wraps a screen that needs a user. A link or an expired session can leave a visitor on it. */

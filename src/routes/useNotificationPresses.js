@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useMarkNotificationsRead } from '../hooks/useNotifications';
 import { useRuntime } from '../hooks/useRuntime';
-import { openNotificationTarget } from '../screens/notifications/notificationKinds';
+import { openNotificationTarget } from './notificationKinds';
 
 /** Opens the notification that launched the app, and each one pressed later. */
 export const useNotificationPresses = () => {

@@ -31,7 +31,6 @@ export const colors = {
   scrim: 'rgba(11, 27, 41, 0.6)',
   ringOnGradient: 'rgba(255, 255, 255, 0.3)',
   black: '#000000',
-  transparent: 'transparent',
 };
 
 export const gradients = {

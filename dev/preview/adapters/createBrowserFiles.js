@@ -28,7 +28,6 @@ export const createBrowserFiles = async () => {
       urisByFileName.set(fileName, URL.createObjectURL(blob));
     },
     hasFile: async fileName => urisByFileName.has(fileName),
-    deleteFile,
     deleteDirectory: async directoryName => {
       const fileNames = [...urisByFileName.keys()].filter(fileName =>
         fileName.startsWith(`${directoryName}/`),

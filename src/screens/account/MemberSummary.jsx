@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { GradientBlock } from '../../components/GradientBlock';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/Tag';
+import { useCardStatus } from '../../hooks/useCardStatus';
 import { useIsOffline } from '../../hooks/useConnectivity';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -15,7 +16,6 @@ import { useSession } from '../../hooks/useSession';
 import { colors, sizes, spacing } from '../../theme';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
 import { MemberIdentity } from '../membership/MemberIdentity';
-import { useCardStatus } from '../membership/useCardStatus';
 
 const SummaryRow = ({ caption, text, action }) => {
   const isLargeText = useIsLargeText();

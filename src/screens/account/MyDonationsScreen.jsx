@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { useMyDonations } from '../../hooks/usePaymentHistory';
+import { getPaymentPurpose } from '../../utils/getPaymentPurpose';
 import { PaymentList } from './PaymentList';
-import { getPaymentPurpose, PaymentRow } from './PaymentRow';
+import { PaymentRow } from './PaymentRow';
 import { YearlyTotal } from './YearlyTotal';
 
 export const MyDonationsScreen = ({ navigation }) => {

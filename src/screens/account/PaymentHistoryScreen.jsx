@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useMyPayments } from '../../hooks/usePaymentHistory';
+import { getPaymentPurpose } from '../../utils/getPaymentPurpose';
 import { PaymentList } from './PaymentList';
-import { getPaymentPurpose, PaymentRow } from './PaymentRow';
+import { PaymentRow } from './PaymentRow';
 
 const FILTERS = ['all', 'donation', 'membership'];
 

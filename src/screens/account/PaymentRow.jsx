@@ -15,14 +15,6 @@ import { keepOnOneLine } from '../../utils/keepOnOneLine';
 const MIN_WIDTH_WITH_ICON = 360;
 const KIND_ICONS = { donation: 'heart', membership: 'credit-card' };
 
-/** The plan, the project or the general fund. An unpublished project has no title. */
-export const getPaymentPurpose = (payment, t) => {
-  if (payment.kind === 'membership') {
-    return payment.planName;
-  }
-  return payment.projectId ? payment.projectTitle : t('common:generalFund');
-};
-
 /** Opens the payment's receipt, or an unpaid transfer's instructions. `details` precede the date. */
 export const PaymentRow = ({
   payment,

@@ -8,12 +8,12 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SkeletonBlock } from '../../components/Skeleton';
+import { useCardStatus } from '../../hooks/useCardStatus';
 import { useIsOffline } from '../../hooks/useConnectivity';
 import { useMemberCard } from '../../hooks/useMembership';
 import { useRefreshAccount } from '../../hooks/useProfile';
 import { radii, spacing } from '../../theme';
 import { MemberCard } from './MemberCard';
-import { useCardStatus } from './useCardStatus';
 
 export const MemberCardScreen = ({ navigation }) => {
   const { t } = useTranslation('accounts');

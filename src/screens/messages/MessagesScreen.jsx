@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SignedOutState } from '../../components/StateView';
+import { SignedOutState } from '../../components/SignedOutState';
 import { useSocket } from '../../hooks/useSocket';
 import { Composer } from './Composer';
 import { Thread } from './Thread';

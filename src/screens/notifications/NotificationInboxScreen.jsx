@@ -16,8 +16,8 @@ import {
 } from '../../hooks/useNotifications';
 import { useSession } from '../../hooks/useSession';
 import { useUnreadNotificationCount } from '../../hooks/useUnreadCounts';
+import { openNotificationTarget } from '../../routes/notificationKinds';
 import { spacing } from '../../theme';
-import { openNotificationTarget } from './notificationKinds';
 import { NotificationRow } from './NotificationRow';
 import { PermissionNotice } from './PermissionNotice';
 import { SignedOutNotifications } from './SignedOutNotifications';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getNotificationKind } from '../../routes/notificationKinds';
 import { colors, radii, spacing } from '../../theme';
-import { getNotificationKind } from './notificationKinds';
 
 export const NotificationRow = ({ notification, onPress }) => {
   const { t } = useTranslation('messaging');

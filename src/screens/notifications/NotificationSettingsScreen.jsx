@@ -17,8 +17,8 @@ import {
   useSetNotificationToggle,
 } from '../../hooks/useNotifications';
 import { useSession } from '../../hooks/useSession';
+import { NOTIFICATION_KINDS } from '../../routes/notificationKinds';
 import { spacing } from '../../theme';
-import { NOTIFICATION_KINDS } from './notificationKinds';
 import { PermissionNotice } from './PermissionNotice';
 import { SignedOutNotifications } from './SignedOutNotifications';
 

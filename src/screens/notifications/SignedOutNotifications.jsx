@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-
-import { SignedOutState } from '../../components/StateView';
+import { SignedOutState } from '../../components/SignedOutState';
 
 export const SignedOutNotifications = () => {
   const { t } = useTranslation('messaging');

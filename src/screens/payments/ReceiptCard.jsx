@@ -7,6 +7,7 @@ import { Divider } from '../../components/Divider';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { getPaymentDate } from '../../utils/getPaymentDate';
 import { getDonationTargetName } from '../wall/getDonationTargetName';
 
 /** Returns [label, value] pairs; a row that does not apply to the payment is omitted. */
@@ -19,7 +20,7 @@ const buildRows = (payment, t, { formatMoney, formatDateTime }) => {
   return [
     [t('receipt.project'), isDonation && getDonationTargetName(payment, t)],
     [t('receipt.plan'), payment.planName],
-    [t('receipt.date'), formatDateTime(payment.paidAt ?? payment.createdAt)],
+    [t('receipt.date'), formatDateTime(getPaymentDate(payment))],
     [t('receipt.method'), t(`methods.${payment.method}`)],
     [
       t('receipt.wallName'),

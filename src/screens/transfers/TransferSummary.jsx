@@ -6,7 +6,7 @@ import { GradientBlock } from '../../components/GradientBlock';
 import { IconButton } from '../../components/IconButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { colors, radii, spacing } from '../../theme';
-import { getPaymentPurpose } from '../account/PaymentRow';
+import { getPaymentPurpose } from '../../utils/getPaymentPurpose';
 import { useCopyText } from './useCopyText';
 
 export const TransferSummary = ({ transfer }) => {

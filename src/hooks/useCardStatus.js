@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from '../../hooks/useIsForeground';
-import { getCardStatus } from '../../utils/getCardStatus';
+import { getCardStatus } from '../utils/getCardStatus';
+import { useIsForeground } from './useIsForeground';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
