@@ -2,14 +2,13 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 
 import {
   fillGuestDetails,
-  fillInput,
   getPayButton,
   openDonateTab,
-  pressControl,
   submitDonation,
 } from '../support/donationSteps';
 import { renderApp } from '../support/renderApp';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { fillInput, pressButton, pressControl } from '../support/steps';
 
 const server = setUpRealServer();
 
@@ -25,7 +24,7 @@ const approvePayment = async () => {
 };
 
 const findWallRow = async () => {
-  await pressControl('See the donation wall');
+  await pressButton('See the donation wall');
   return within(await screen.findByTestId('wall-row'));
 };
 
@@ -44,7 +43,7 @@ test('check 2: 250 EUR of a 1,000 EUR goal reads 25%', async () => {
   await server.runFixture('createDonation', { projectId, status: 'pending' });
   await renderApp({ server });
 
-  await pressControl(/^Solar wells for Podor/);
+  await pressButton(/^Solar wells for Podor/);
 
   await screen.findByText('Goal €1,000');
   expect(screen.getByText('25%')).toBeOnTheScreen();
@@ -54,8 +53,8 @@ test('check 2: 250 EUR of a 1,000 EUR goal reads 25%', async () => {
 test('check 3: a guest’s 10 EUR leads to the Receipt and the wall', async () => {
   await server.runFixture('createProject');
   await renderApp({ server });
-  await pressControl(/^Solar wells for Podor/);
-  await pressControl('Donate to this project');
+  await pressButton(/^Solar wells for Podor/);
+  await pressButton('Donate to this project');
   await pressControl('€10', 'radio');
   await fillGuestDetails();
 
@@ -115,7 +114,7 @@ test('a guest’s payment that succeeds while the app is closed leads to its Rec
     whileClosed: () => server.runFixture('approveCheckout'),
   });
   await screen.findByText('Thank you, Moussa');
-  await pressControl('Receipt as PDF');
+  await pressButton('Receipt as PDF');
 
   await waitFor(() =>
     expect(app.adapters.documentViewer.openedFileNames).toEqual([

@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { stackRoutes } from '../../src/routes/stackRoutes';
 import { expectAccessibleControls } from '../support/accessibility';
-import { pressButton, renderAsUser } from '../support/accountSteps';
+import { renderAsUser } from '../support/accountSteps';
 import { renderApp } from '../support/renderApp';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { pressButton } from '../support/steps';
 
 const server = setUpRealServer();
 

@@ -2,21 +2,24 @@ import { waitFor } from '@testing-library/react-native';
 
 import {
   enterMailedCode,
-  expectText,
   fetchJson,
-  fillFields,
-  pressButton,
   renderAccountTab,
   renderAsUser,
   submitSignIn,
 } from '../support/accountSteps';
 import {
   fillGuestDetails,
-  fillInput,
   openDonateTab,
   submitDonation,
 } from '../support/donationSteps';
+import { dumpStorage } from '../support/dumpStorage';
 import { setUpRealServer } from '../support/setUpRealServer';
+import {
+  expectText,
+  fillFields,
+  fillInput,
+  pressButton,
+} from '../support/steps';
 
 const server = setUpRealServer();
 
@@ -56,9 +59,7 @@ test('check 12: deleting the account signs out, refuses the old credentials and 
   await app.navigate('DonationWall');
   await expectText('Anonymous');
   await waitFor(() =>
-    expect([...app.adapters.storage.items.values()].join()).not.toContain(
-      user.fullName,
-    ),
+    expect(dumpStorage(app.adapters)).not.toContain(user.fullName),
   );
 });
 
@@ -97,7 +98,6 @@ test('a guest donor erases their data with a mailed code', async () => {
 
 test("erasure removes a guest's payment from the phone", async () => {
   const app = await renderAccountTab({ server });
-  const readStorage = () => [...app.adapters.storage.items.values()].join();
   await openDonateTab(app);
   await fillInput('Amount', '1000');
   await fillGuestDetails();
@@ -106,13 +106,15 @@ test("erasure removes a guest's payment from the phone", async () => {
   await server.runFixture('approveCheckout');
   await pressButton('Done');
   const [{ paymentId }] = await server.runFixture('listCheckouts');
-  expect(readStorage()).toContain(paymentId);
+  expect(dumpStorage(app.adapters)).toContain(paymentId);
   await app.navigate('Tabs', { screen: 'Account' });
 
   await eraseData('moussa.sow@example.org');
 
-  await waitFor(() => expect(readStorage()).not.toContain('Moussa Sow'));
-  expect(readStorage()).not.toContain(paymentId);
+  await waitFor(() =>
+    expect(dumpStorage(app.adapters)).not.toContain('Moussa Sow'),
+  );
+  expect(dumpStorage(app.adapters)).not.toContain(paymentId);
 });
 
 test("erasing the signed-in user's address signs out", async () => {

@@ -3,14 +3,10 @@ import { createPublicKey, verify } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import {
-  expectText,
-  fetchJson,
-  pressButton,
-  renderAsUser,
-} from '../support/accountSteps';
+import { fetchJson, renderAsUser } from '../support/accountSteps';
 import { decodeQrCode } from '../support/decodeQrCode';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { expectText, pressButton } from '../support/steps';
 
 const server = setUpRealServer();
 

@@ -1,15 +1,19 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
-  expectText,
   fetchJson,
-  fillFields,
-  pressButton,
   renderAccountTab,
   renderAsUser,
 } from '../support/accountSteps';
 import { setAppState } from '../support/appState';
+import { dumpStorage } from '../support/dumpStorage';
 import { setUpRealServer } from '../support/setUpRealServer';
+import {
+  expectText,
+  fillFields,
+  pressButton,
+  pressControl,
+} from '../support/steps';
 
 const server = setUpRealServer();
 
@@ -38,7 +42,7 @@ test('check 6: a new account buys the Standard plan and gets a card for one year
   });
   await pressButton('Create my account');
   await pressButton('Join');
-  await fireEventAsync.press(await screen.findByRole('radio', { name: 'EUR' }));
+  await pressControl('EUR', 'radio');
   await screen.findByRole('radio', { name: /^Standard annual/, checked: true });
   await expectText('Valid until 20 June 2098');
 
@@ -80,12 +84,8 @@ test('an expired member renews from the card, on another plan and in francs', as
   const app = await renderAsUser(server, member);
   await pressButton('Membership card');
   await pressButton('Renew');
-  await fireEventAsync.press(
-    await screen.findByRole('radio', { name: 'F CFA' }),
-  );
-  await fireEventAsync.press(
-    await screen.findByRole('radio', { name: /^Reduced annual.*CFA/ }),
-  );
+  await pressControl('F CFA', 'radio');
+  await pressControl(/^Reduced annual.*CFA/, 'radio');
 
   await pressButton(/^Renew for 6,500/);
   await payAtCheckout(app);
@@ -104,11 +104,7 @@ test('a card that was never opened is stored as soon as it is issued', async () 
   await pressButton('Join');
   await pressButton(/^Join for/);
   await payAtCheckout(app);
-  await waitFor(() =>
-    expect([...app.adapters.storage.items.values()].join()).toContain(
-      'qrPayload',
-    ),
-  );
+  await waitFor(() => expect(dumpStorage(app.adapters)).toContain('qrPayload'));
 
   await app.setAirplaneMode(true);
   await app.relaunch();

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { fetchJson, renderAsUser } from '../support/accountSteps';
+import { setUpRealServer } from '../support/setUpRealServer';
 import {
   expectText,
-  fetchJson,
   fillFields,
   pressButton,
-  renderAsUser,
-} from '../support/accountSteps';
-import { setUpRealServer } from '../support/setUpRealServer';
+  pressControl,
+} from '../support/steps';
 
 const server = setUpRealServer();
 
@@ -143,7 +143,7 @@ test('the chosen language applies at once and is stored for mail', async () => {
   const { fetchProfile } = await openProfile();
   await pressButton('Language');
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Français' }));
+  await pressControl('Français', 'radio');
 
   await expectText('Langue du téléphone');
   await waitFor(async () =>

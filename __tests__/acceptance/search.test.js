@@ -2,11 +2,12 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { renderApp } from '../support/renderApp';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { pressButton } from '../support/steps';
 
 const server = setUpRealServer();
 
 const searchFromHeader = async searchText => {
-  fireEvent.press(await screen.findByRole('button', { name: 'Search' }));
+  await pressButton('Search');
   fireEvent.changeText(
     await screen.findByPlaceholderText('Projects, news, reports…'),
     searchText,

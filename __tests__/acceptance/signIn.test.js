@@ -2,15 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   enterMailedCode,
-  expectText,
   fetchJson,
-  fillFields,
-  pressButton,
   renderAccountTab,
   renderAsUser,
   submitSignIn,
 } from '../support/accountSteps';
+import { dumpStorage } from '../support/dumpStorage';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { expectText, fillFields, pressButton } from '../support/steps';
 
 const EMAIL = 'fatou.ba@example.org';
 const PASSWORD = ' a long passphrase ';
@@ -116,9 +115,7 @@ test('signing out ends the session on the server and leaves nothing on the phone
     }),
   );
   expect(await adapters.tokenStore.getToken()).toBeNull();
-  expect([...adapters.storage.items.values()].join()).not.toContain(
-    member.memberNumber,
-  );
+  expect(dumpStorage(adapters)).not.toContain(member.memberNumber);
   expect(screen.queryByText(member.fullName)).toBeNull();
 });
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../support/donationSteps';
 import { renderApp } from '../support/renderApp';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { pressButton } from '../support/steps';
 
 const server = setUpRealServer();
 
@@ -16,7 +16,7 @@ test('a project shows what was spent and what remains, then each expense', async
   expect(await screen.findByText('€380')).toBeOnTheScreen();
   expect(screen.getByText('Works and services')).toBeOnTheScreen();
 
-  await pressControl(/Where the money went/);
+  await pressButton(/Where the money went/);
   expect(await screen.findByText('Drilling')).toBeOnTheScreen();
 });
 

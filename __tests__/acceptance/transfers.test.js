@@ -1,19 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  fillGuestDetails,
-  fillInput,
-  openDonateTab,
-  pressControl,
-} from '../support/donationSteps';
+import { fillGuestDetails, openDonateTab } from '../support/donationSteps';
 import { renderApp } from '../support/renderApp';
 import { setUpRealServer } from '../support/setUpRealServer';
+import { fillInput, pressButton, pressControl } from '../support/steps';
 
 const server = setUpRealServer();
 
 const confirmTransfer = async () => {
   await pressControl(/^Transfer/, 'radio');
-  await pressControl('Get transfer details');
+  await pressButton('Get transfer details');
   await screen.findByText('Your reference');
 };
 
@@ -22,7 +18,7 @@ const startGuestTransfer = async () => {
   const app = await renderApp({ server });
   await openDonateTab(app);
   await fillGuestDetails();
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
   await confirmTransfer();
   return app;
 };
@@ -30,9 +26,9 @@ const startGuestTransfer = async () => {
 test('a guest copies the reference and the IBAN, and no browser opens', async () => {
   const { adapters } = await startGuestTransfer();
 
-  await pressControl('Copy the reference');
+  await pressButton('Copy the reference');
   expect(adapters.clipboard.text).toMatch(/^YW-\d{4}-\d{4}$/);
-  await pressControl(/^Copy FR76/);
+  await pressButton(/^Copy FR76/);
   expect(adapters.clipboard.text).toBe('FR7630006000011234567890189');
   expect(adapters.links.openedUrls).toEqual([]);
 });
@@ -41,10 +37,10 @@ test('a guest finds the transfer after a relaunch, and adds a transaction id', a
   const app = await startGuestTransfer();
   await app.relaunch();
 
-  await pressControl(/^Transfer waiting/);
-  await pressControl(/^Help us find it/);
+  await pressButton(/^Transfer waiting/);
+  await pressButton(/^Help us find it/);
   await fillInput('Transaction ID', 'PP1042');
-  await pressControl('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('PP1042')).toBeOnTheScreen();
 });
@@ -52,10 +48,10 @@ test('a guest finds the transfer after a relaunch, and adds a transaction id', a
 test('a cancelled transfer no longer waits', async () => {
   await startGuestTransfer();
 
-  await pressControl('Cancel this transfer');
-  await pressControl('Yes, cancel it');
+  await pressButton('Cancel this transfer');
+  await pressButton('Yes, cancel it');
   await screen.findByText('Transfer cancelled');
-  await pressControl('Done');
+  await pressButton('Done');
 
   await screen.findByLabelText('Amount');
   expect(screen.queryByText('Transfer waiting')).toBeNull();
@@ -81,7 +77,7 @@ test('Renew shows a transfer started on another phone, also offline', async () =
   const app = await renderApp({ server, session });
   const openTransfer = async () => {
     await app.navigate('Membership');
-    await pressControl(/^Transfer waiting/);
+    await pressButton(/^Transfer waiting/);
     return screen.findByText(transferReference);
   };
   await openTransfer();

@@ -5,7 +5,6 @@ import { setAppState } from '../support/appState';
 import { buildHome } from '../support/donationBuilders';
 import {
   fillGuestDetails,
-  fillInput,
   renderDonateScreen,
   submitDonation,
 } from '../support/donationSteps';
@@ -16,6 +15,7 @@ import {
   createDeferredResponse,
   startStubServer,
 } from '../support/startStubServer';
+import { fillInput } from '../support/steps';
 
 const { announceForAccessibility } = AccessibilityInfo;
 const SERVER_ERROR = buildErrorResponse(500, 'internal_error');

@@ -6,17 +6,14 @@ import {
   buildProject,
   buildWallEntry,
 } from '../support/donationBuilders';
-import {
-  fillInput,
-  pressControl,
-  renderDonateScreen,
-} from '../support/donationSteps';
+import { renderDonateScreen } from '../support/donationSteps';
 import { renderApp } from '../support/renderApp';
 import {
   buildPage,
   createDeferredResponse,
   startStubServer,
 } from '../support/startStubServer';
+import { fillInput, pressButton } from '../support/steps';
 
 const HOME = buildHome({ featuredProjects: [buildProject()] });
 
@@ -75,7 +72,7 @@ test('a screen that throws is announced, and "Try again" returns to Home', async
   await renderApp({ server, initialUrl: 'yiriwa://projects/project-1' });
   await screen.findByText('Something went wrong');
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Featured projects')).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

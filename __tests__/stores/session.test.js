@@ -7,6 +7,7 @@ import { PERSISTED } from '../../src/api/queryPersistence';
 import { useApiClient } from '../../src/hooks/useApiClient';
 import { useSession } from '../../src/hooks/useSession';
 import { buildSession } from '../support/createTestDevice';
+import { dumpStorage } from '../support/dumpStorage';
 import { renderHookWithRuntime } from '../support/renderWithRuntime';
 import {
   createDeferredResponse,
@@ -43,8 +44,6 @@ const renderSession = async ({ profile = firstSession.user, ...options }) => {
 const waitForProfile = (app, user) =>
   waitFor(() => expect(app.result.current.profile).toEqual(user));
 
-const dumpStorage = app => JSON.stringify([...app.adapters.storage.items]);
-
 test('a session survives a relaunch, with its token in the keychain only', async () => {
   const { app } = await renderSession({});
 
@@ -52,7 +51,7 @@ test('a session survives a relaunch, with its token in the keychain only', async
   await app.relaunch();
 
   expect(app.result.current).toMatchObject(firstSession);
-  expect(dumpStorage(app)).not.toContain(firstSession.token);
+  expect(dumpStorage(app.adapters)).not.toContain(firstSession.token);
 });
 
 test('an account query waits for sign-in', async () => {
@@ -109,8 +108,8 @@ test('nothing remains of a user who signs out with GET /me in flight', async () 
   await waitForProfile(app, secondSession.user);
   await waitForPendingWrites();
 
-  expect(dumpStorage(app)).toContain('Moussa Diop');
-  expect(dumpStorage(app)).not.toMatch(/user-1|fatou/i);
+  expect(dumpStorage(app.adapters)).toContain('Moussa Diop');
+  expect(dumpStorage(app.adapters)).not.toMatch(/user-1|fatou/i);
   expect(await app.adapters.tokenStore.getToken()).toBe(secondSession.token);
 });
 

@@ -1,28 +1,10 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { buildSession } from './createTestDevice';
 import { buildConfig } from './donationBuilders';
 import { renderApp } from './renderApp';
 import { startStubServer } from './startStubServer';
-
-/** Presses the topmost enabled button with that name. */
-export const pressButton = async name => {
-  const buttons = await screen.findAllByRole('button', {
-    name,
-    disabled: false,
-  });
-  await fireEventAsync.press(buttons.at(-1));
-};
-
-/** `textsByLabel` maps each field's label to the text to enter. */
-export const fillFields = async textsByLabel => {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-  }
-};
-
-export const expectText = async text =>
-  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+import { fillFields, pressButton } from './steps';
 
 export const submitSignIn = async ({ email, password }) => {
   await fillFields({ 'E-mail': email, Password: password });

@@ -4,14 +4,7 @@ import { createFakePaymentGateway } from '../../dev/fakes/createFakePaymentGatew
 import { buildConfig, buildHome } from './donationBuilders';
 import { renderApp } from './renderApp';
 import { startStubServer } from './startStubServer';
-
-export const pressControl = async (name, role = 'button') =>
-  fireEventAsync.press(await screen.findByRole(role, { name }));
-
-export const getInput = label => screen.getByLabelText(label);
-
-export const fillInput = (label, text) =>
-  fireEventAsync.changeText(getInput(label), text);
+import { fillInput, pressButton } from './steps';
 
 export const getPayButton = () =>
   screen.getByRole('button', { name: /^Pay( |$)/ });
@@ -29,7 +22,7 @@ export const fillGuestDetails = async () => {
 /** Presses Pay, then confirms the payment sheet. */
 export const submitDonation = async () => {
   await fireEventAsync.press(getPayButton());
-  await pressControl('Confirm payment');
+  await pressButton('Confirm payment');
 };
 
 /** Opens Donate against a stub server. The gateway is the fake, unless `routes` serves payments. */

@@ -1,19 +1,14 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import {
-  expectText,
-  fillFields,
-  pressButton,
-  renderWithRoutes,
-  submitSignIn,
-} from '../../support/accountSteps';
+import { renderWithRoutes, submitSignIn } from '../../support/accountSteps';
 import { buildSession } from '../../support/createTestDevice';
 import {
   buildErrorResponse,
   buildResponse,
   createDeferredResponse,
 } from '../../support/startStubServer';
+import { expectText, fillFields, pressButton } from '../../support/steps';
 
 const CREDENTIALS = {
   email: 'fatou.ba@example.org',

@@ -1,12 +1,9 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  expectText,
-  pressButton,
-  renderWithRoutes,
-} from '../../support/accountSteps';
+import { renderWithRoutes } from '../../support/accountSteps';
 import { buildPayment } from '../../support/donationBuilders';
 import { buildErrorResponse, buildPage } from '../../support/startStubServer';
+import { expectText, pressButton, pressControl } from '../../support/steps';
 
 const PAYMENTS = [
   buildPayment({ refundedMinor: 900 }),
@@ -52,7 +49,7 @@ test('a filter asks for its kind and has its own empty message', async () => {
     buildPage(query.kind === 'membership' ? [] : PAYMENTS),
   );
 
-  await fireEventAsync.press(screen.getByRole('radio', { name: 'Membership' }));
+  await pressControl('Membership', 'radio');
 
   await expectText('No membership payments yet');
 });

@@ -1,16 +1,12 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import {
-  expectText,
-  fillFields,
-  pressButton,
-  renderWithRoutes,
-} from '../../support/accountSteps';
+import { renderWithRoutes } from '../../support/accountSteps';
 import { buildSession } from '../../support/createTestDevice';
 import {
   buildResponse,
   createDeferredResponse,
 } from '../../support/startStubServer';
+import { expectText, fillFields, pressButton } from '../../support/steps';
 
 const PASSWORD = 'a long passphrase';
 const CODE = '12345678';

@@ -2,16 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDisplay } from '../../../dev/fakes/createFakeDisplay';
 import { buildMemberCard } from '../../support/accountBuilders';
-import {
-  expectText,
-  pressButton,
-  renderWithRoutes,
-} from '../../support/accountSteps';
+import { renderWithRoutes } from '../../support/accountSteps';
 import { setAppState } from '../../support/appState';
 import {
   buildErrorResponse,
   createDeferredResponse,
 } from '../../support/startStubServer';
+import { expectText, pressButton } from '../../support/steps';
 
 const BRIGHT = { isFullBrightness: true, isKeepAwakeActive: true };
 const RESTORED = { isFullBrightness: false, isKeepAwakeActive: false };

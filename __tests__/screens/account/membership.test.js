@@ -7,12 +7,9 @@ import {
   buildMembership,
   buildPlan,
 } from '../../support/accountBuilders';
-import {
-  expectText,
-  pressButton,
-  renderWithRoutes,
-} from '../../support/accountSteps';
+import { renderWithRoutes } from '../../support/accountSteps';
 import { buildErrorResponse, buildPage } from '../../support/startStubServer';
+import { expectText, pressButton } from '../../support/steps';
 
 const PLANS = [
   buildPlan(),

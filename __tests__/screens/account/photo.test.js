@@ -1,14 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { configKeys } from '../../../src/hooks/useConfig';
-import {
-  expectText,
-  fillFields,
-  pressButton,
-  renderWithRoutes,
-} from '../../support/accountSteps';
+import { renderWithRoutes } from '../../support/accountSteps';
 import { setAppState } from '../../support/appState';
 import { buildErrorResponse } from '../../support/startStubServer';
+import { expectText, fillFields, pressButton } from '../../support/steps';
 
 const openProfile = async routes => {
   const { app, server } = await renderWithRoutes(routes);

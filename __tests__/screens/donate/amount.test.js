@@ -4,14 +4,17 @@ import { createFakeDeviceLocale } from '../../../dev/fakes/createFakeDeviceLocal
 import { buildConfig } from '../../support/donationBuilders';
 import {
   fillGuestDetails,
-  fillInput,
-  getInput,
   getPayButton,
   openDonateTab,
-  pressControl,
   renderDonateScreen,
   submitDonation,
 } from '../../support/donationSteps';
+import {
+  fillInput,
+  getInput,
+  pressButton,
+  pressControl,
+} from '../../support/steps';
 
 const getRadio = name => screen.getByRole('radio', { name });
 
@@ -74,7 +77,7 @@ test.each([
   expect(getRadio(currency)).toBeChecked();
 
   await fillGuestDetails();
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
 
   expect(await screen.findByRole('radio', { name: method })).toBeChecked();
 });
@@ -83,9 +86,9 @@ test('the last used currency and method are the defaults after a relaunch', asyn
   const { app } = await renderDonateScreen();
   await pressControl('F CFA', 'radio');
   await fillGuestDetails();
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
   await pressControl(/^Mobile wallet/, 'radio');
-  await pressControl('Confirm payment');
+  await pressButton('Confirm payment');
   await screen.findByText('Thank you, Moussa');
 
   await app.relaunch();

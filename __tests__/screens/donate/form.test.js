@@ -4,13 +4,16 @@ import { buildSession } from '../../support/createTestDevice';
 import { buildProject } from '../../support/donationBuilders';
 import {
   fillGuestDetails,
-  fillInput,
-  getInput,
-  pressControl,
   renderDonateScreen,
   submitDonation,
 } from '../../support/donationSteps';
 import { buildErrorResponse, buildPage } from '../../support/startStubServer';
+import {
+  fillInput,
+  getInput,
+  pressButton,
+  pressControl,
+} from '../../support/steps';
 
 const MESSAGE_LABEL = 'Public message (optional)';
 
@@ -24,7 +27,7 @@ test('a guest must give a name and a valid address', async () => {
   await renderDonateScreen();
   await fillInput('E-mail, for your receipt', 'moussa@');
 
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
 
   expect(await screen.findByText('This field is required.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a valid e-mail address.')).toBeOnTheScreen();
@@ -52,7 +55,7 @@ test('a message over the limit is refused and never cut', async () => {
   await renderDonateScreen({ session: buildSession() });
 
   await fillInput(MESSAGE_LABEL, 'a'.repeat(141));
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
 
   await screen.findByText('Keep your message to 140 characters.');
   expect(getInput(MESSAGE_LABEL)).toHaveDisplayValue('a'.repeat(141));
@@ -65,7 +68,7 @@ test('a half-filled form survives signing in, and pays without the guest fields'
   await fillInput('Full name', 'Fatou');
   await fillInput(MESSAGE_LABEL, 'Courage');
 
-  await pressControl('Sign in');
+  await pressButton('Sign in');
   expect(app.getCurrentRoute().name).toBe('SignIn');
   await act(() =>
     app.runtime.sessionStore.getState().startSession(buildSession()),
@@ -98,7 +101,7 @@ test('the picker selects the project that is paid', async () => {
     },
   });
 
-  await pressControl('You are supporting General fund. Change');
+  await pressButton('You are supporting General fund. Change');
   await pressControl(/^Solar wells for Podor/, 'radio');
 
   expect((await submitAndGetPayment(paymentGateway)).projectId).toBe(

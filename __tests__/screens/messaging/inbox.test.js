@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeLocalNotifications } from '../../../dev/fakes/createFakeLocalNotifications';
 import { renderApp } from '../../support/renderApp';
 import { buildErrorResponse, buildPage } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 import { openThread, renderMessagingApp } from './renderMessagingApp';
 
 const READ_ROUTE = 'POST /me/notifications/read';
@@ -56,18 +57,14 @@ describe('the inbox', () => {
 
   test('opens from the bell, which counts unread notifications', async () => {
     const { app } = await renderMessagingApp({ routes: UNREAD_ROUTES });
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
-    );
+    await pressButton('Notifications, 1 unread');
     expect(await screen.findByText('The clinic opens')).toBeOnTheScreen();
     expect(app.getCurrentRoute().name).toBe('NotificationInbox');
   });
 
   test('opens a pressed row and marks it as read', async () => {
     const { app, server } = await renderInbox(UNREAD_ROUTES);
-    fireEvent.press(
-      await screen.findByRole('button', { name: /^Unread, News/ }),
-    );
+    await pressButton(/^Unread, News/);
     await waitForReadRequest(server, { id: 'news:1' });
     expect(app.getCurrentRoute()).toMatchObject({
       name: 'NewsDetail',

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildResponse } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 import {
   getComposer,
   getSendButton,
@@ -25,9 +26,6 @@ const listUserBodies = ({ messages }) =>
     .filter(({ senderRole }) => senderRole === 'member')
     .map(({ body }) => body)
     .reverse();
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('messages are sent in order, and the field is emptied', async () => {
   const { echoServer } = await renderEmptyThread();

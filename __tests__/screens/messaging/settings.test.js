@@ -6,6 +6,7 @@ import {
   buildErrorResponse,
   createDeferredResponse,
 } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 import { ALL_TOGGLES_ON, renderMessagingApp } from './renderMessagingApp';
 
 const PATCH_ROUTE = 'PATCH /me/notification-prefs';
@@ -90,9 +91,7 @@ test('a refused prompt unregisters the phone', async () => {
     permission: 'undetermined',
   });
   app.adapters.permissions.setPromptResult('notifications', 'denied');
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Allow notifications' }),
-  );
+  await pressButton('Allow notifications');
   await screen.findByText('Notifications are turned off');
   await waitFor(() => expect(pushService.isRegistered).toBe(false));
 });

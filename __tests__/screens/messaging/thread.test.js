@@ -8,6 +8,7 @@ import {
   buildResponse,
   createDeferredResponse,
 } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 import { openThread, renderMessagingApp } from './renderMessagingApp';
 
 const renderThread = async options => {
@@ -15,9 +16,6 @@ const renderThread = async options => {
   await openThread(result.app);
   return result;
 };
-
-const pressRetry = async () =>
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
 test('a visitor is prompted to sign in', async () => {
   await openThread(await renderApp());
@@ -39,7 +37,7 @@ test('a failed first load offers a retry', async () => {
   });
   await screen.findByText('We could not load this');
   server.setRoutes({ 'GET /messages': buildPage([]) });
-  await pressRetry();
+  await pressButton('Try again');
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });
 
@@ -133,7 +131,7 @@ test('an attachment is downloaded with the session, after a retry, and erased at
       'Content-Type': 'image/webp',
     }),
   });
-  await pressRetry();
+  await pressButton('Try again');
 
   await screen.findByRole('button', { name: 'View the picture full screen' });
   expect(

@@ -3,12 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildSession } from '../../support/createTestDevice';
 import { buildPayment } from '../../support/donationBuilders';
 import {
-  fillInput,
-  pressControl,
   renderDonateScreen,
   submitDonation,
 } from '../../support/donationSteps';
 import { buildResponse } from '../../support/startStubServer';
+import { fillInput, pressButton } from '../../support/steps';
 
 const INTENT = { paymentId: 'payment-1', clientSecret: 'secret' };
 
@@ -43,7 +42,7 @@ const findRequests = async server => {
 test('a retry after a lost response repeats the idempotency key', async () => {
   const server = await submitWithLostResponse();
 
-  await pressControl('Confirm payment');
+  await pressButton('Confirm payment');
 
   const [firstRequest, retryRequest] = await findRequests(server);
   expect(firstRequest.key).toEqual(expect.any(String));
@@ -53,7 +52,7 @@ test('a retry after a lost response repeats the idempotency key', async () => {
 test('an amount changed after a lost response is charged under a new key', async () => {
   const server = await submitWithLostResponse();
 
-  await pressControl('Close');
+  await pressButton('Close');
   await fillInput('Amount', '40');
   await submitDonation();
 
@@ -67,7 +66,7 @@ test('a double tap creates one payment and opens checkout once', async () => {
     session: buildSession(),
     outcome: 'pending',
   });
-  await pressControl(/^Pay /);
+  await pressButton(/^Pay /);
   const button = await screen.findByRole('button', { name: 'Confirm payment' });
 
   await act(async () => {

@@ -7,10 +7,10 @@ import {
 import { setAppState } from '../../support/appState';
 import { buildSession } from '../../support/createTestDevice';
 import {
-  pressControl,
   renderDonateScreen,
   submitDonation,
 } from '../../support/donationSteps';
+import { pressButton } from '../../support/steps';
 
 // One act() per second, so that React renders between the timers.
 const advanceClock = async durationMs => {
@@ -53,7 +53,7 @@ test('after 60 s polling stops, and the screen still says pending', async () => 
 });
 
 test.each([
-  ['Check again', () => pressControl('Check again')],
+  ['Check again', () => pressButton('Check again')],
   ['a return to the foreground', () => setAppState('active')],
 ])('after 3 minutes, %s restarts polling', async (_trigger, restartPolling) => {
   const paymentGateway = await startPendingPayment();

@@ -2,13 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildSession } from '../../support/createTestDevice';
 import { buildPayment } from '../../support/donationBuilders';
-import { pressControl } from '../../support/donationSteps';
 import { renderApp } from '../../support/renderApp';
 import {
   buildErrorResponse,
   buildResponse,
   startStubServer,
 } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 
 const PDF_ROUTE = 'GET /payments/payment-1/receipt';
 const FILE_NAME = 'account/receipts/R-2027-000128.pdf';
@@ -61,7 +61,7 @@ test('a membership Receipt names the plan and links to the card', async () => {
 test('a user’s PDF is saved in the account directory and shared', async () => {
   const { app, server } = await renderReceipt();
 
-  await pressControl('Share');
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(app.adapters.sharing.sharedPdfs).toEqual([
@@ -78,7 +78,7 @@ test('a phone without a PDF viewer opens the app’s own', async () => {
   const { app } = await renderReceipt();
   app.adapters.documentViewer.hasPdfViewer = false;
 
-  await pressControl('Receipt as PDF');
+  await pressButton('Receipt as PDF');
 
   await waitFor(() =>
     expect(app.getCurrentRoute()).toMatchObject({
@@ -92,7 +92,7 @@ test('a failed download is reported', async () => {
   const { server } = await renderReceipt();
   server.setRoutes({ [PDF_ROUTE]: buildErrorResponse(500, 'internal_error') });
 
-  await pressControl('Receipt as PDF');
+  await pressButton('Receipt as PDF');
 
   expect(await screen.findByText(/could not get the PDF/)).toBeOnTheScreen();
 });
@@ -100,13 +100,13 @@ test('a failed download is reported', async () => {
 test('a Receipt and its PDF open offline once seen', async () => {
   const { app } = await renderReceipt();
   const { openedFileNames } = app.adapters.documentViewer;
-  await pressControl('Receipt as PDF');
+  await pressButton('Receipt as PDF');
   await waitFor(() => expect(openedFileNames).toHaveLength(1));
 
   await app.setAirplaneMode(true);
   await app.relaunch();
   await app.navigate('Receipt', { paymentId: 'payment-1' });
-  await pressControl('Receipt as PDF');
+  await pressButton('Receipt as PDF');
 
   await waitFor(() => expect(openedFileNames).toEqual([FILE_NAME, FILE_NAME]));
 });

@@ -4,12 +4,11 @@ import { setAppState } from '../../support/appState';
 import { buildSession } from '../../support/createTestDevice';
 import {
   fillGuestDetails,
-  fillInput,
-  getInput,
-  pressControl,
   renderDonateScreen,
   submitDonation,
 } from '../../support/donationSteps';
+import { dumpStorage } from '../../support/dumpStorage';
+import { fillInput, getInput, pressButton } from '../../support/steps';
 
 const startGuestPayment = async () => {
   const { app, paymentGateway } = await renderDonateScreen({
@@ -41,7 +40,7 @@ const expectFilledForm = async () => {
 test('checkout opens in the system browser, and can be reopened', async () => {
   const { app } = await startGuestPayment();
 
-  await pressControl('Reopen the payment page');
+  await pressButton('Reopen the payment page');
 
   const checkoutUrl = 'https://checkout.example/payment-1';
   expect(app.adapters.links.openedUrls).toEqual([checkoutUrl, checkoutUrl]);
@@ -73,7 +72,7 @@ test('a failure returns to the filled form', async () => {
   settlePayment('failed');
   await emitReturnLink(app);
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   await expectFilledForm();
 });
@@ -82,7 +81,7 @@ test('a failure while the app was closed refills the form', async () => {
   const { app, settlePayment } = await startGuestPayment();
   await app.relaunch({ whileClosed: () => settlePayment('failed') });
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   await expectFilledForm();
 });
@@ -128,7 +127,7 @@ test('a success clears the form', async () => {
   settlePayment('succeeded');
   await emitReturnLink(app);
 
-  await pressControl('Done');
+  await pressButton('Done');
   await app.navigate('Tabs', { screen: 'Donate' });
 
   expect(getInput('Public message (optional)')).toHaveDisplayValue('');
@@ -136,7 +135,7 @@ test('a success clears the form', async () => {
 
 test('a success after the donor left the status screen opens the Receipt in the foreground', async () => {
   const { settlePayment } = await startGuestPayment();
-  await pressControl('Back');
+  await pressButton('Back');
   await setAppState('background');
   settlePayment('succeeded');
 
@@ -168,11 +167,10 @@ test('a Receipt that was shown does not return at the next launch', async () => 
 test('signing out erases a user’s stored payment', async () => {
   const { app } = await renderDonateScreen({ session: buildSession() });
   await submitDonation();
-  await pressControl('Done');
-  const readStorage = () => JSON.stringify([...app.adapters.storage.items]);
-  expect(readStorage()).toContain('secret-of-payment-1');
+  await pressButton('Done');
+  expect(dumpStorage(app.adapters)).toContain('secret-of-payment-1');
 
   await act(() => app.runtime.sessionStore.getState().endSession());
 
-  expect(readStorage()).not.toContain('payment-1');
+  expect(dumpStorage(app.adapters)).not.toContain('payment-1');
 });

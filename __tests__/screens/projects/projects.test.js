@@ -7,13 +7,13 @@ import {
   buildProject,
   buildWallEntry,
 } from '../../support/donationBuilders';
-import { pressControl } from '../../support/donationSteps';
 import { renderApp } from '../../support/renderApp';
 import {
   buildErrorResponse,
   buildPage,
   startStubServer,
 } from '../../support/startStubServer';
+import { pressButton, pressControl } from '../../support/steps';
 
 const renderRoute = async (routes, ...navigation) => {
   const server = await startStubServer({
@@ -51,7 +51,7 @@ test('a featured project’s donate button preselects it', async () => {
     'Tabs',
   );
 
-  await pressControl('Donate to Solar wells for Podor');
+  await pressButton('Donate to Solar wells for Podor');
 
   expect(
     await screen.findByLabelText(/^You are supporting Solar wells for Podor/),
@@ -70,7 +70,7 @@ test('the domain and status filters combine, and can be cleared', async () => {
     domain: 'health',
     status: 'planned',
   });
-  await pressControl('Show all projects');
+  await pressButton('Show all projects');
 
   expect(await screen.findByText('Solar wells for Podor')).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test('a failed first load offers a retry, not the empty state', async () => {
   await screen.findByText('We could not load this');
   server.setRoutes({ 'GET /projects': buildPage([buildProject()]) });
 
-  await pressControl('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Solar wells for Podor')).toBeOnTheScreen();
 });
@@ -137,7 +137,7 @@ test('a project’s wall lists that project only', async () => {
     { 'GET /donations/wall': buildPage([]) },
   );
 
-  await pressControl('See all: Recent donors');
+  await pressButton('See all: Recent donors');
 
   await screen.findByText('No donations yet');
   expect(server.getRequests('GET /donations/wall')[0].query).toEqual({
@@ -148,7 +148,7 @@ test('a project’s wall lists that project only', async () => {
 test('a completed project offers the general fund', async () => {
   await renderProjectDetail({ status: 'completed', acceptsDonations: false });
 
-  await pressControl('Give to the general fund');
+  await pressButton('Give to the general fund');
 
   expect(
     await screen.findByLabelText(/^You are supporting General fund/),

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildProject } from '../../support/donationBuilders';
-import { pressControl } from '../../support/donationSteps';
 import { renderApp } from '../../support/renderApp';
 import { startStubServer } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 
 const buildUpdate = (_value, index) => ({
   id: `update-${index}`,
@@ -21,7 +21,7 @@ test('a long timeline mounts earlier updates on request', async () => {
   await renderApp({ server, initialUrl: 'yiriwa://projects/project-1' });
   expect(await screen.findAllByText(/^Update \d+$/)).toHaveLength(10);
 
-  await pressControl('Show earlier updates');
+  await pressButton('Show earlier updates');
 
   expect(screen.getAllByText(/^Update \d+$/)).toHaveLength(12);
   expect(screen.queryByText('Show earlier updates')).toBeNull();

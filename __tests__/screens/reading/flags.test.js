@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../support/renderApp';
 import { setUpRealServer } from '../../support/setUpRealServer';
+import { pressButton } from '../../support/steps';
 
 const server = setUpRealServer();
 
@@ -10,11 +11,7 @@ const openFlagSheet = async () => {
   await server.runFixture('createDonation', { publicMessage: 'Cheap watches' });
   const app = await renderApp({ server });
   await app.navigate('DonationWall');
-  fireEvent.press(
-    await screen.findByRole('button', {
-      name: 'Report the entry from Moussa Sow',
-    }),
-  );
+  await pressButton('Report the entry from Moussa Sow');
   return app;
 };
 

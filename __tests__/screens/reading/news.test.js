@@ -8,6 +8,7 @@ import {
   buildResponse,
   startStubServer,
 } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 
 const NEWS_ITEM = {
   id: 'n1',
@@ -91,9 +92,7 @@ test('a withdrawn article does not come back offline', async () => {
 
 test('the cover opens full screen', async () => {
   await openLink('yiriwa://news/n1');
-  fireEvent.press(
-    await screen.findByRole('button', { name: /^View full screen/ }),
-  );
+  await pressButton(/^View full screen/);
 
   expect(screen.UNSAFE_getByType(ImageViewer).props.urls).toEqual([
     NEWS_ITEM.imageUrl,
@@ -102,7 +101,7 @@ test('the cover opens full screen', async () => {
 
 test('Share hands over the title and the public link', async () => {
   const { app } = await openLink('yiriwa://news/n1');
-  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   await waitFor(() =>
     expect(app.adapters.sharing.sharedLinks).toEqual([

@@ -12,6 +12,7 @@ import {
   createDeferredResponse,
   startStubServer,
 } from '../../support/startStubServer';
+import { pressButton } from '../../support/steps';
 
 const REPORT = {
   id: 'r1',
@@ -28,9 +29,6 @@ const buildPdfResponse = text =>
   buildResponse(200, text, { 'Content-Type': 'application/pdf' });
 const pressReport = async () => {
   fireEvent.press(await screen.findByText(REPORT.title));
-};
-const pressButton = async name => {
-  fireEvent.press(await screen.findByRole('button', { name }));
 };
 const readSavedFile = app =>
   app.adapters.files.blobsByFileName.get(FILE_NAME)?.text();
