@@ -1,4 +1,5 @@
 import { registerAccountRoutes } from './accounts/routes.js';
+import { registerStaffImageRoutes } from './content/imageRoutes.js';
 import { registerStaffDashboardRoutes } from './dashboard/staffRoutes.js';
 import { registerDonationRoutes } from './donations/routes.js';
 import { registerStaffDonationRoutes } from './donations/staffRoutes.js';
@@ -59,6 +60,7 @@ export function registerApiRoutes(router, context) {
   registerStaffRoutes(router, context);
   registerStaffDashboardRoutes(router, context);
   registerStaffSettingsRoutes(router, context);
+  registerStaffImageRoutes(router, context);
   registerStaffProjectRoutes(router, context);
   registerStaffNewsRoutes(router, context);
   registerStaffReportRoutes(router, context);

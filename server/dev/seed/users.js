@@ -1,5 +1,6 @@
 import { addToInstant } from '../../src/lib/dates.js';
 import { hashPassword } from '../../src/lib/secrets.js';
+import { getPlanPriceMinor } from '../../src/memberships/plans.js';
 import { insertPayment } from '../../src/payments/repository.js';
 import { settlePayment } from '../../src/payments/settlePayment.js';
 
@@ -68,13 +69,12 @@ function payMembership(context, user, { currency, paidAt }) {
     const plan = await transaction('membership_plans')
       .orderBy('sort_order')
       .first();
-    const isEuro = currency === 'EUR';
     const payment = await insertPayment(transaction, {
       kind: 'membership',
       userId: user.id,
       planId: plan.id,
-      method: isEuro ? 'card' : 'wallet',
-      amountMinor: isEuro ? plan.priceEurMinor : plan.priceXofMinor,
+      method: currency === 'EUR' ? 'card' : 'wallet',
+      amountMinor: getPlanPriceMinor(plan, currency),
       currency,
       language: user.language,
       payerName: user.fullName,

@@ -1,15 +1,13 @@
-import { createErrorFactory, createFieldError } from '../lib/errors.js';
+import { createFieldError } from '../lib/errors.js';
 import { consumeRateLimit } from '../lib/rateLimits.js';
 import { hashPassword } from '../lib/secrets.js';
 import { parseRequiredText } from '../lib/text.js';
-import { ERROR_STATUSES } from './errorCodes.js';
+import { createAccountError } from './errorCodes.js';
 import { CREDENTIAL_REQUESTS_PER_CLIENT } from './limits.js';
 import { requestMailedCode } from './mailedCodes.js';
 import { checkPassword } from './passwords.js';
 import { findUserByEmail, lockUser } from './repository.js';
 import { createSession } from './sessions.js';
-
-const createAccountError = createErrorFactory(ERROR_STATUSES);
 
 const createCredentialsError = () =>
   createFieldError(

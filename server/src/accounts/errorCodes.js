@@ -1,3 +1,5 @@
+import { createErrorFactory } from '../lib/errors.js';
+
 export const ERROR_STATUSES = {
   account_claim_required: 409,
 };
@@ -9,3 +11,5 @@ export const FIELD_ERROR_CODES = [
   'invalid_phone',
   'wrong_password',
 ];
+
+export const createAccountError = createErrorFactory(ERROR_STATUSES);

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { addToInstant } from '../lib/dates.js';
 import { createFieldError } from '../lib/errors.js';
 import { getTranslator } from '../lib/i18n.js';
-import { enqueueJob } from '../lib/jobQueue.js';
+import { enqueueJob, URGENT_JOB_PRIORITY } from '../lib/jobQueue.js';
 import { sendMail } from '../lib/mail.js';
 import { consumeRateLimit } from '../lib/rateLimits.js';
 import { hashPassword, verifyPassword } from '../lib/secrets.js';
@@ -16,8 +16,6 @@ import { findUserByEmail } from './repository.js';
 const DIGIT_COUNT = 8;
 const LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-// Someone is waiting for the code, so it runs ahead of bulk mail and pushes.
-const JOB_PRIORITY = -10;
 
 /** @typedef {'password' | 'erasure'} Purpose */
 
@@ -54,7 +52,7 @@ export async function requestMailedCode(
       transaction,
       'sendMailedCode',
       { mailedCodeId: id },
-      { jobKey: `mailed_code:${id}`, priority: JOB_PRIORITY },
+      { jobKey: `mailed_code:${id}`, priority: URGENT_JOB_PRIORITY },
     );
     return id;
   });

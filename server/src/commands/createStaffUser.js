@@ -4,11 +4,11 @@ import { loadDatabaseUrl } from '../config.js';
 import { CommandError, runCommand } from '../lib/command.js';
 import { createDatabase } from '../lib/database.js';
 import { ApiError } from '../lib/errors.js';
+import { UNDEFINED_TABLE } from '../lib/migrations.js';
 import { createStaffUser } from '../staff/staffUsers.js';
 
 const USAGE =
   'Usage: npm run staff:create -- --email ADDRESS --role admin|editor [--name NAME]';
-const UNDEFINED_TABLE_CODE = '42P01';
 
 function parseOptions() {
   try {
@@ -53,7 +53,7 @@ await runCommand(async () => {
     });
     process.stdout.write(`Created ${role} ${staffUser.email}\n`);
   } catch (error) {
-    if (error.code === UNDEFINED_TABLE_CODE) {
+    if (error.code === UNDEFINED_TABLE) {
       throw new CommandError(
         'The database has no tables. Run `npm run migrate` first.',
       );

@@ -14,7 +14,7 @@ const FIRST_VERSION = 1;
  * @property {string} tableName
  * @property {string} resourceType Its name in the audit log.
  * @property {Function} parseColumns `(context, body)` → its own columns, undefined when absent.
- * @property {Function} formatFields `(config, row)` → its own response fields.
+ * @property {Function} serializeFields `(config, row)` → its own response fields.
  * @property {Function} [getDefaults] `(context, request)` → body fields for a creation.
  * @property {Function} [extendQuery] `(query, filters)` adds joins and filters.
  * @property {Function} [enqueueNotifications] `(transaction, id)`, at the first publication.
@@ -26,7 +26,7 @@ function selectRecords(database, { tableName, extendQuery }, filters = {}) {
   return query;
 }
 
-function formatRecord({ config }, contentType, row) {
+function serializeRecord({ config }, contentType, row) {
   const { id, title, published, publishedAt, version, createdAt, updatedAt } =
     row;
   return {
@@ -37,7 +37,7 @@ function formatRecord({ config }, contentType, row) {
     version,
     createdAt,
     updatedAt,
-    ...contentType.formatFields(config, row),
+    ...contentType.serializeFields(config, row),
   };
 }
 
@@ -77,7 +77,7 @@ export function listContent(
     cursor,
     limit,
     orderBy: { createdAt: `${tableName}.created_at`, id: `${tableName}.id` },
-    mapRow: row => formatRecord(context, contentType, row),
+    mapRow: row => serializeRecord(context, contentType, row),
   });
 }
 
@@ -85,7 +85,7 @@ export async function getContent(context, contentType, id) {
   const row = await selectRecords(context.database, contentType)
     .where(`${contentType.tableName}.id`, id)
     .first();
-  return formatRecord(
+  return serializeRecord(
     context,
     contentType,
     requireRecord(row, contentType.resourceType),

@@ -1,9 +1,12 @@
-import { z } from 'zod';
 import { findMailedCode, requestMailedCode } from '../accounts/mailedCodes.js';
-import { getRequestLanguage, getTranslator, LANGUAGES } from '../lib/i18n.js';
+import { getTranslator } from '../lib/i18n.js';
 import { compileTemplate } from '../lib/templates.js';
-import { isValidEmail, normalizeEmail } from '../lib/text.js';
-import { sendNoticePage, sendWebPage } from '../lib/webPages.js';
+import { isUuid, isValidEmail, normalizeEmail } from '../lib/text.js';
+import {
+  getPageLanguage,
+  sendNoticePage,
+  sendWebPage,
+} from '../lib/webPages.js';
 import { confirmErasure } from './service.js';
 
 const TEMPLATE_BY_STEP = {
@@ -11,19 +14,14 @@ const TEMPLATE_BY_STEP = {
   confirm: compileTemplate(new URL('templates/confirm.hbs', import.meta.url)),
 };
 
-const idSchema = z.uuid();
-
 // Forms bypass the OpenAPI validator, so a field may be missing or repeated.
 function readForm(request) {
   const readField = name =>
     typeof request.body?.[name] === 'string' ? request.body[name] : '';
-  const { language } = request.query;
   return {
     email: normalizeEmail(readField('email')),
     code: readField('code'),
-    language: LANGUAGES.includes(language)
-      ? language
-      : getRequestLanguage(request),
+    language: getPageLanguage(request),
     ipAddress: request.ip,
   };
 }
@@ -83,7 +81,7 @@ export function registerErasureWebRoutes(router, context) {
 
   router.get('/erasure/confirm', async (request, response) => {
     const form = readForm(request);
-    const { data: id = null } = idSchema.safeParse(request.query.id);
+    const id = isUuid(request.query.id) ? request.query.id : null;
     const mailedCode = await findMailedCode(context.database, {
       id,
       purpose: 'erasure',

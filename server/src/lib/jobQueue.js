@@ -1,5 +1,9 @@
 import { Logger } from 'graphile-worker';
 
+// graphile-worker runs lower values first, and the default is 0.
+export const URGENT_JOB_PRIORITY = -10;
+export const BULK_JOB_PRIORITY = 10;
+
 const PINO_LEVEL_BY_WORKER_LEVEL = {
   error: 'error',
   warning: 'warn',

@@ -9,7 +9,7 @@ import { getConnectionOptions } from './connections.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
-const UNDEFINED_TABLE = '42P01';
+export const UNDEFINED_TABLE = '42P01';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 async function runWithClient(databaseUrl, callback) {

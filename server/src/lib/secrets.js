@@ -1,6 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
+// The NewPassword schema of openapi.yaml has the same minLength.
+export const MIN_PASSWORD_LENGTH = 10;
+
 export function generateToken() {
   return randomBytes(32).toString('base64url');
 }

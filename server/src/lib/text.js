@@ -6,6 +6,8 @@ const emailSchema = z
   .max(254)
   .regex(/@.+\..+/);
 
+const uuidSchema = z.guid();
+
 const VISIBLE_CHARACTER_PATTERN =
   /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
@@ -48,3 +50,5 @@ export function parseRequiredText(text, field) {
 export function buildContainsPattern(text) {
   return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 }
+
+export const isUuid = value => uuidSchema.safeParse(value).success;

@@ -1,4 +1,4 @@
-import { getRequestLanguage, getTranslator } from './i18n.js';
+import { getRequestLanguage, getTranslator, LANGUAGES } from './i18n.js';
 import { compileTemplate } from './templates.js';
 
 const renderLayout = compileTemplate(
@@ -12,6 +12,12 @@ const ERROR_PAGE_KEY_BY_CODE = {
   not_found: 'notFound',
   rate_limited: 'rateLimited',
 };
+
+/** Returns the `language` query parameter, or else the language of Accept-Language. */
+export function getPageLanguage(request) {
+  const { language } = request.query;
+  return LANGUAGES.includes(language) ? language : getRequestLanguage(request);
+}
 
 /**
  * Sends `contentHtml` inside the site's layout. `openGraph` maps property names

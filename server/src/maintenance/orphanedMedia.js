@@ -1,8 +1,8 @@
 import { mkdir, opendir, rm, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
-import { z } from 'zod';
 import { listContentImageIds } from '../content/imageReferences.js';
 import { addToInstant } from '../lib/dates.js';
+import { isUuid } from '../lib/text.js';
 
 // A file is stored before the row that references it, and an editor may save a
 // form long after uploading its file.
@@ -39,10 +39,7 @@ async function purgeCollection(
       if (tracksLastUse) {
         await utimes(entryPath, now, now);
       }
-    } else if (
-      z.guid().safeParse(id).success &&
-      (await stat(entryPath)).mtime < modifiedBefore
-    ) {
+    } else if (isUuid(id) && (await stat(entryPath)).mtime < modifiedBefore) {
       await rm(entryPath, { recursive: true, force: true });
     }
   }

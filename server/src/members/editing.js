@@ -3,6 +3,7 @@ import { lockUser, updateUser } from '../accounts/repository.js';
 import { deleteSessions, disconnectSessions } from '../accounts/sessions.js';
 import { createFieldError, requireRecord } from '../lib/errors.js';
 import { normalizeText, parseEmail } from '../lib/text.js';
+import { requirePlan } from '../memberships/plans.js';
 import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
 import { insertMembers, throwEmailConflict } from './insertMembers.js';
 import { enqueueInvitation } from './invitations.js';
@@ -23,27 +24,30 @@ async function validatePeriod(database, { planId, startDate, endDate }) {
       `endDate ${endDate} is before startDate ${startDate}`,
     );
   }
-  if (!(await database('membership_plans').where({ id: planId }).first())) {
-    throw createFieldError(
-      'planId',
-      'invalid',
-      `planId ${planId} is not a plan`,
-    );
-  }
+  await requirePlan(database, planId);
 }
 
-/** Adds a member whose period no recorded payment bought, and returns the user id. */
+/**
+ * Adds a member whose period no recorded payment bought, and returns the user
+ * id. A repeated `clientRequestId` returns the first request's member.
+ */
 export async function createMember(
   context,
   staffUser,
-  { planId, startDate, endDate, ...fields },
+  { clientRequestId, planId, startDate, endDate, ...fields },
 ) {
   const period = { planId, startDate, endDate };
   const details = parseDetails({}, fields);
   await validatePeriod(context.database, period);
   return context.database.transaction(async transaction => {
+    const createdUser =
+      clientRequestId &&
+      (await transaction('users').where({ clientRequestId }).first('id'));
+    if (createdUser) {
+      return createdUser.id;
+    }
     const [{ id }] = await insertMembers(transaction, context, [
-      { ...details, ...period },
+      { ...details, ...period, clientRequestId },
     ]);
     await recordAuditEvent(transaction, staffUser, {
       action: 'create',

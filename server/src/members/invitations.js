@@ -1,15 +1,13 @@
 import { lockUser } from '../accounts/repository.js';
 import { requireRecord } from '../lib/errors.js';
 import { getTranslator } from '../lib/i18n.js';
-import { enqueueJob } from '../lib/jobQueue.js';
+import { BULK_JOB_PRIORITY, enqueueJob } from '../lib/jobQueue.js';
 import { sendMail } from '../lib/mail.js';
 import { getFoundationDetails } from '../settings/repository.js';
 import { recordAuditEvent } from '../staff/auditLog.js';
 import { createMemberError } from './staffErrorCodes.js';
 
 const TASK_NAME = 'sendMemberInvitation';
-// Receipts and codes overtake a long run of invitations.
-const BULK_JOB_PRIORITY = 10;
 
 const canBeInvited = user => Boolean(user?.email) && user.passwordHash === null;
 

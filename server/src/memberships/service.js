@@ -2,6 +2,7 @@ import { countDaysBetween, getToday } from '../lib/dates.js';
 import { fetchPage } from '../lib/pagination.js';
 import { calculatePaidPeriod, getMembershipStatus } from './dates.js';
 import { findLatestPeriod } from './periods.js';
+import { getPlanPriceMinor } from './plans.js';
 
 export async function getMembership(context, user) {
   const today = getToday(context);
@@ -27,7 +28,7 @@ export function listPlans(
     id: plan.id,
     name: isFrench ? plan.nameFr : plan.nameEn,
     description: isFrench ? plan.descriptionFr : plan.descriptionEn,
-    priceMinor: currency === 'XOF' ? plan.priceXofMinor : plan.priceEurMinor,
+    priceMinor: getPlanPriceMinor(plan, currency),
     currency,
     durationMonths: plan.durationMonths,
     endDateIfPaidToday: calculatePaidPeriod(user?.membershipEndDate, {

@@ -1,4 +1,4 @@
-import { serializeMessageForUser } from './serializers.js';
+import { serializeMessageForUser } from './serialization.js';
 
 export const STAFF_NAMESPACE = '/staff';
 

@@ -1,6 +1,6 @@
 import { sendAttachment } from './attachments.js';
 import { fetchMessagePage, selectUserMessages } from './repository.js';
-import { serializeMessageForUser } from './serializers.js';
+import { serializeMessageForUser } from './serialization.js';
 
 export function registerMessageRoutes(router, { database, config }) {
   router.get('/messages', async (request, response) => {

@@ -8,7 +8,7 @@ import { registerPushToken } from '../notifications/prefs.js';
 import { findStaffUserByToken, STAFF_COOKIE_NAME } from '../staff/sessions.js';
 import { getUserRoom, STAFF_NAMESPACE } from './events.js';
 import { parseHandshake, parseMessage, parseReadReceipt } from './payloads.js';
-import { serializeMessageForUser } from './serializers.js';
+import { serializeMessageForUser } from './serialization.js';
 import { markRepliesRead, sendUserMessage } from './service.js';
 
 const USER_EVENTS = {

@@ -3,7 +3,7 @@ import { readUpload } from '../lib/uploads.js';
 import { sendAttachment } from './attachments.js';
 import { parseMessage } from './payloads.js';
 import { fetchMessagePage } from './repository.js';
-import { serializeMessageForStaff } from './serializers.js';
+import { serializeMessageForStaff } from './serialization.js';
 import { getConversation, listConversations } from './staffConversations.js';
 import {
   markConversationRead,

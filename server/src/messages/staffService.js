@@ -13,19 +13,19 @@ import {
 } from './repository.js';
 
 /**
- * Runs `change(transaction, conversation)` under the conversation's row lock,
+ * Runs `applyChange(transaction, conversation)` under the conversation's row lock,
  * and audits it as `action` when its result has `hasChanged`.
  */
 function changeConversation(
   context,
   { staffUser, conversationId, action },
-  change,
+  applyChange,
 ) {
   return context.database.transaction(async transaction => {
     const conversation = await lockConversation(transaction, {
       id: conversationId,
     });
-    const result = await change(transaction, conversation);
+    const result = await applyChange(transaction, conversation);
     if (result.hasChanged) {
       await recordAuditEvent(transaction, staffUser, {
         action,
@@ -52,7 +52,7 @@ async function markUserMessagesRead(transaction, conversation, readAt) {
 }
 
 function storeReply(context, target, fields) {
-  const change = async (transaction, conversation) => {
+  const applyChange = async (transaction, conversation) => {
     const sentAt = context.clock.now();
     const { message, hasChanged } = await appendMessage(
       transaction,
@@ -74,7 +74,11 @@ function storeReply(context, target, fields) {
     );
     return { message, hasChanged, receipt };
   };
-  return changeConversation(context, { ...target, action: 'reply' }, change);
+  return changeConversation(
+    context,
+    { ...target, action: 'reply' },
+    applyChange,
+  );
 }
 
 /** Stores a reply once, and returns its row. `target` is `{ staffUser, conversationId }`. */
@@ -108,7 +112,7 @@ export async function sendStaffReply(
 }
 
 export async function markConversationRead(context, target) {
-  const change = async (transaction, conversation) => {
+  const applyChange = async (transaction, conversation) => {
     const receipt = await markUserMessagesRead(
       transaction,
       conversation,
@@ -119,7 +123,7 @@ export async function markConversationRead(context, target) {
   const result = await changeConversation(
     context,
     { ...target, action: 'read' },
-    change,
+    applyChange,
   );
   if (result.receipt) {
     emitReadReceipt(context, result.conversation, result.receipt);
@@ -127,10 +131,14 @@ export async function markConversationRead(context, target) {
 }
 
 export async function setConversationUnanswered(context, target, unanswered) {
-  const change = async (transaction, { id }) => {
+  const applyChange = async (transaction, { id }) => {
     await transaction('conversations').where({ id }).update({ unanswered });
     return { hasChanged: true };
   };
-  await changeConversation(context, { ...target, action: 'update' }, change);
+  await changeConversation(
+    context,
+    { ...target, action: 'update' },
+    applyChange,
+  );
   emitConversationUpdate(context, target.conversationId);
 }

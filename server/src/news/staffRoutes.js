@@ -15,7 +15,7 @@ const NEWS_ITEM = {
     ...parseFields(body, { body: parseRichText }),
     imageId: await parseOptionalImageUrl(config, body.imageUrl, 'imageUrl'),
   }),
-  formatFields: (config, row) => ({
+  serializeFields: (config, row) => ({
     body: resolveImageUrls(config, row.body),
     imageUrl: getImageUrl(config, 'images', row.imageId),
   }),

@@ -1,9 +1,5 @@
-import { enqueueJob } from '../lib/jobQueue.js';
-import {
-  BULK_JOB_PRIORITY,
-  notifyUsers,
-  RECIPIENT_BATCH_SIZE,
-} from './inbox.js';
+import { BULK_JOB_PRIORITY, enqueueJob } from '../lib/jobQueue.js';
+import { notifyUsers, RECIPIENT_BATCH_SIZE } from './inbox.js';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 

@@ -9,9 +9,6 @@ const RETENTION_DAYS = 365;
 /** A batch is one transaction and one push job. */
 export const RECIPIENT_BATCH_SIZE = 1000;
 
-/** graphile-worker runs lower values first, so receipts and codes never wait for bulk work. */
-export const BULK_JOB_PRIORITY = 10;
-
 /**
  * Stores `notification` (`{ id, kind, data?, textValues, createdAt }`) for each
  * of `userIds` whose toggle is on, and enqueues its push. Returns the users who

@@ -1,10 +1,6 @@
 import { addToDate, getToday } from '../lib/dates.js';
-import { enqueueJob } from '../lib/jobQueue.js';
-import {
-  BULK_JOB_PRIORITY,
-  notifyUsers,
-  RECIPIENT_BATCH_SIZE,
-} from './inbox.js';
+import { BULK_JOB_PRIORITY, enqueueJob } from '../lib/jobQueue.js';
+import { notifyUsers, RECIPIENT_BATCH_SIZE } from './inbox.js';
 import {
   findUnmailedNotification,
   sendNotificationMail,

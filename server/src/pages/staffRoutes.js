@@ -33,7 +33,7 @@ const PAGE = {
       sortOrder: keepValue,
       body: parseRichText,
     }),
-  formatFields: (config, { slug, language, sortOrder, body }) => ({
+  serializeFields: (config, { slug, language, sortOrder, body }) => ({
     slug,
     language,
     sortOrder,

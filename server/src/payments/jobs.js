@@ -3,7 +3,7 @@ import { sendReceiptMail } from './receiptMail.js';
 import {
   reconcileAllOpenPayments,
   reconcileRecentPayments,
-} from './reconciliation.js';
+} from './scheduledReconciliation.js';
 
 export const paymentJobs = {
   sendReceiptMail: { run: sendReceiptMail },

@@ -4,6 +4,7 @@ import {
 } from '../donations/limits.js';
 import { createError, createFieldError } from '../lib/errors.js';
 import { normalizeText, parseEmail, parseRequiredText } from '../lib/text.js';
+import { getPlanPriceMinor, requirePlan } from '../memberships/plans.js';
 import { DONATABLE_STATUSES } from '../projects/repository.js';
 import { getAvailableMethods } from './methods.js';
 
@@ -97,19 +98,8 @@ async function parseDonation(database, body) {
 
 export async function parseMembership(database, body) {
   const planId = requireField(body, 'planId');
-  const plan = await database('membership_plans').where({ id: planId }).first();
-  if (!plan) {
-    throw createFieldError(
-      'planId',
-      'invalid',
-      `planId ${planId} is not a plan`,
-    );
-  }
-  return {
-    planId,
-    amountMinor:
-      body.currency === 'EUR' ? plan.priceEurMinor : plan.priceXofMinor,
-  };
+  const plan = await requirePlan(database, planId);
+  return { planId, amountMinor: getPlanPriceMinor(plan, body.currency) };
 }
 
 async function requireAvailableMethod(context, { method, currency }) {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { isUuid } from '../lib/text.js';
 import { findTransferReference } from '../transfers/references.js';
 
 const MAX_TERM_COUNT = 6;
@@ -56,7 +56,7 @@ export async function buildSearchFilter(database, searchText = '') {
   if (transferReference) {
     return query => query.where({ transferReference });
   }
-  if (z.guid().safeParse(text).success) {
+  if (isUuid(text)) {
     return query => query.where('payments.id', text);
   }
   const terms = splitTerms(text).filter(countLettersAndDigits);

@@ -2,12 +2,21 @@ import { getImageUrl } from '../lib/images.js';
 import { calculatePercentRaised, combineTotals } from '../lib/money.js';
 import { DONATABLE_STATUSES } from './repository.js';
 
-/** Converts a row of selectPublishedProjects. Its totals are null before the first donation. */
-export function serializeProjectSummary(config, project) {
+/** `project` is joined to donation_totals, whose columns are null before the first donation. */
+export function calculateProgress(project) {
   const raisedMinor = combineTotals(
     { eurMinor: project.eurMinor ?? 0, xofMinor: project.xofMinor ?? 0 },
     project.currency,
   );
+  return {
+    raisedMinor,
+    percentRaised: calculatePercentRaised(raisedMinor, project.goalMinor),
+  };
+}
+
+/** Converts a row of selectPublishedProjects. */
+export function serializeProjectSummary(config, project) {
+  const { raisedMinor, percentRaised } = calculateProgress(project);
   return {
     id: project.id,
     title: project.title,
@@ -17,7 +26,7 @@ export function serializeProjectSummary(config, project) {
     acceptsDonations: DONATABLE_STATUSES.includes(project.status),
     goalMinor: project.goalMinor,
     raisedMinor,
-    percentRaised: calculatePercentRaised(raisedMinor, project.goalMinor),
+    percentRaised,
     donationCount: project.donationCount ?? 0,
     currency: project.currency,
     locationText: project.locationText,

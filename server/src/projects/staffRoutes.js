@@ -7,10 +7,10 @@ import {
 } from '../content/uploadedFiles.js';
 import { getToday } from '../lib/dates.js';
 import { getImageUrl } from '../lib/images.js';
-import { calculatePercentRaised, combineTotals } from '../lib/money.js';
 import { resolveImageUrls } from '../lib/richText.js';
 import { parseRequiredText } from '../lib/text.js';
 import { enqueueProjectUpdateNotifications } from '../notifications/broadcasts.js';
+import { calculateProgress } from './serialization.js';
 
 const PROJECT = {
   path: '/staff/projects',
@@ -35,36 +35,19 @@ const PROJECT = {
     query
       .leftJoin('donation_totals', 'donation_totals.project_id', 'projects.id')
       .select('eur_minor', 'xof_minor'),
-  formatFields(config, row) {
-    const {
-      summary,
-      locationText,
-      domain,
-      status,
-      goalMinor,
-      currency,
-      startDate,
-      featured,
-    } = row;
-    const raisedMinor = combineTotals(
-      { eurMinor: row.eurMinor ?? 0, xofMinor: row.xofMinor ?? 0 },
-      currency,
-    );
-    return {
-      summary,
-      locationText,
-      domain,
-      status,
-      goalMinor,
-      currency,
-      startDate,
-      featured,
-      raisedMinor,
-      percentRaised: calculatePercentRaised(raisedMinor, goalMinor),
-      body: resolveImageUrls(config, row.body),
-      coverUrl: getImageUrl(config, 'images', row.coverId),
-    };
-  },
+  serializeFields: (config, row) => ({
+    summary: row.summary,
+    locationText: row.locationText,
+    domain: row.domain,
+    status: row.status,
+    goalMinor: row.goalMinor,
+    currency: row.currency,
+    startDate: row.startDate,
+    featured: row.featured,
+    ...calculateProgress(row),
+    body: resolveImageUrls(config, row.body),
+    coverUrl: getImageUrl(config, 'images', row.coverId),
+  }),
 };
 
 const PROJECT_UPDATE = {
@@ -90,7 +73,7 @@ const PROJECT_UPDATE = {
       .join('projects', 'projects.id', 'project_updates.project_id')
       .where(projectId ? { projectId } : {})
       .select('projects.title as project_title'),
-  formatFields: (
+  serializeFields: (
     config,
     { projectId, projectTitle, date, body, imageIds },
   ) => ({

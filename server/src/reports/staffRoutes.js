@@ -38,7 +38,7 @@ const REPORT = {
     ...(body.fileUrl !== undefined &&
       (await parseFileUrl(config, body.fileUrl))),
   }),
-  formatFields: (config, { periodLabel, sizeBytes, fileId }) => ({
+  serializeFields: (config, { periodLabel, sizeBytes, fileId }) => ({
     periodLabel,
     sizeBytes,
     fileUrl: getFileUrl(config, fileId),

@@ -4,6 +4,7 @@ import {
   PUBLIC_MESSAGE_MAX_LENGTH,
 } from '../donations/limits.js';
 import { CURRENCIES, XOF_PER_EUR } from '../lib/money.js';
+import { MIN_PASSWORD_LENGTH } from '../lib/secrets.js';
 import { MAX_MESSAGE_LENGTH } from '../messages/payloads.js';
 import { getAvailableMethods } from '../payments/methods.js';
 import { NAME_MAX_LENGTH } from '../payments/paymentRequests.js';
@@ -13,8 +14,7 @@ const LIMITS = {
   publicMessageMaxLength: PUBLIC_MESSAGE_MAX_LENGTH,
   nameMaxLength: NAME_MAX_LENGTH,
   messageMaxLength: MAX_MESSAGE_LENGTH,
-  // The NewPassword schema of openapi.yaml enforces it.
-  passwordMinLength: 10,
+  passwordMinLength: MIN_PASSWORD_LENGTH,
   photoMaxBytes: PHOTO_MAX_BYTES,
 };
 

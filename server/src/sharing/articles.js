@@ -3,6 +3,7 @@ import { requireRecord } from '../lib/errors.js';
 import { getTranslator } from '../lib/i18n.js';
 import { getImageUrl } from '../lib/images.js';
 import { formatMoney } from '../lib/money.js';
+import { isUuid } from '../lib/text.js';
 import { findPublishedNewsItem } from '../news/repository.js';
 import { findPublishedPage } from '../pages/repository.js';
 import { findPublishedProject } from '../projects/repository.js';
@@ -70,11 +71,11 @@ async function loadPageArticle({ database }, slug, language) {
   return { title, description: await buildDescription(database, body), body };
 }
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+const isSlug = text => /^[\w-]+$/.test(text);
 
 /** Keyed by the path segment that the web page and the app's deep link share. */
 export const ARTICLE_SOURCES = {
-  projects: { idPattern: UUID_PATTERN, loadArticle: loadProjectArticle },
-  news: { idPattern: UUID_PATTERN, loadArticle: loadNewsArticle },
-  pages: { idPattern: /^[\w-]+$/, loadArticle: loadPageArticle },
+  projects: { isValidId: isUuid, loadArticle: loadProjectArticle },
+  news: { isValidId: isUuid, loadArticle: loadNewsArticle },
+  pages: { isValidId: isSlug, loadArticle: loadPageArticle },
 };

@@ -20,12 +20,12 @@ async function listStoreLinks(database) {
 }
 
 export function registerSharingWebRoutes(router, context) {
-  for (const [collection, { idPattern, loadArticle }] of Object.entries(
+  for (const [collection, { isValidId, loadArticle }] of Object.entries(
     ARTICLE_SOURCES,
   )) {
     router.get(`/${collection}/:id`, async (request, response, next) => {
       const { id } = request.params;
-      if (!idPattern.test(id)) {
+      if (!isValidId(id)) {
         return next();
       }
       const language = getRequestLanguage(request);

@@ -1,5 +1,5 @@
-import { registerImageUploadRoute } from '../content/routes.js';
 import { listAuditEvents } from './auditLog.js';
+import { changeOwnPassword } from './passwords.js';
 import {
   endStaffSession,
   STAFF_COOKIE_NAME,
@@ -7,7 +7,6 @@ import {
 } from './sessions.js';
 import { signInStaffUser, startTotpEnrolment } from './signIn.js';
 import {
-  changeOwnPassword,
   createStaffUser,
   getStaffUser,
   listStaffUsers,
@@ -16,7 +15,7 @@ import {
 
 const HOUR_MS = 3_600_000;
 
-const formatIdentity = ({ id, email, fullName, role }) => ({
+const serializeIdentity = ({ id, email, fullName, role }) => ({
   id,
   email,
   fullName,
@@ -25,7 +24,7 @@ const formatIdentity = ({ id, email, fullName, role }) => ({
 
 const readCredentials = request => ({
   ...request.body,
-  clientAddress: request.ip,
+  ipAddress: request.ip,
 });
 
 function registerAuthRoutes(router, context) {
@@ -45,7 +44,7 @@ function registerAuthRoutes(router, context) {
         ...cookieOptions,
         maxAge: STAFF_SESSION_HOURS * HOUR_MS,
       })
-      .json(formatIdentity(staffUser));
+      .json(serializeIdentity(staffUser));
   });
 
   router.post('/staff/auth/totp-enrolment', async (request, response) => {
@@ -58,7 +57,7 @@ function registerAuthRoutes(router, context) {
   });
 
   router.get('/staff/auth/me', (request, response) => {
-    response.json(formatIdentity(request.staffUser));
+    response.json(serializeIdentity(request.staffUser));
   });
 
   router.post('/staff/auth/password', async (request, response) => {
@@ -70,7 +69,6 @@ function registerAuthRoutes(router, context) {
 export function registerStaffRoutes(router, context) {
   const { database } = context;
   registerAuthRoutes(router, context);
-  registerImageUploadRoute(router, context);
 
   router.get('/staff/users', async (request, response) => {
     response.json(await listStaffUsers(database, request.query));

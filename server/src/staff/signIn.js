@@ -17,12 +17,9 @@ const CLIENT_SIGN_IN_LIMIT = {
   durationSeconds: 900,
 };
 
-async function verifyCredentials(
-  { database },
-  { email, password, clientAddress },
-) {
+async function verifyCredentials({ database }, { email, password, ipAddress }) {
   const normalizedEmail = normalizeEmail(email);
-  await consumeRateLimit(database, CLIENT_SIGN_IN_LIMIT, clientAddress);
+  await consumeRateLimit(database, CLIENT_SIGN_IN_LIMIT, ipAddress);
   await consumeRateLimit(database, ACCOUNT_SIGN_IN_LIMIT, normalizedEmail);
   const staffUser = await database('staff_users')
     .where({ email: normalizedEmail, disabled: false })

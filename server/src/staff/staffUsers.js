@@ -1,17 +1,15 @@
 import { createFieldError, requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
-import { consumeRateLimit, resetRateLimit } from '../lib/rateLimits.js';
-import { hashPassword, verifyPassword } from '../lib/secrets.js';
+import { resetRateLimit } from '../lib/rateLimits.js';
 import { normalizeText, parseEmail } from '../lib/text.js';
 import { listChangedFields, recordAuditEvent } from './auditLog.js';
+import { hashNewPassword } from './passwords.js';
 import { endStaffSessions } from './sessions.js';
 import { ACCOUNT_SIGN_IN_LIMIT } from './signIn.js';
 import { createStaffError } from './staffErrorCodes.js';
 import { isTotpEnrolled } from './totp.js';
 
-const MIN_PASSWORD_LENGTH = 10;
-
-function formatStaffUser(row) {
+function serializeStaffUser(row) {
   const { id, email, fullName, role, disabled, createdAt } = row;
   return {
     id,
@@ -24,29 +22,18 @@ function formatStaffUser(row) {
   };
 }
 
-function hashNewPassword(password, field) {
-  if ([...password].length < MIN_PASSWORD_LENGTH) {
-    throw createFieldError(
-      field,
-      'password_too_short',
-      `${field} must have at least ${MIN_PASSWORD_LENGTH} characters`,
-    );
-  }
-  return hashPassword(password);
-}
-
 export function listStaffUsers(database, { cursor, limit }) {
   return fetchPage(database('staff_users'), {
     cursor,
     limit,
     orderBy: { email: 'email' },
     direction: 'asc',
-    mapRow: formatStaffUser,
+    mapRow: serializeStaffUser,
   });
 }
 
 export async function getStaffUser(database, id) {
-  return formatStaffUser(
+  return serializeStaffUser(
     requireRecord(
       await database('staff_users').where({ id }).first(),
       'Staff user',
@@ -84,7 +71,7 @@ export async function createStaffUser(
       resourceType: 'staffUser',
       resourceId: row.id,
     });
-    return formatStaffUser(row);
+    return serializeStaffUser(row);
   });
 }
 
@@ -156,32 +143,4 @@ export async function updateStaffUser(
     await resetRateLimit(database, ACCOUNT_SIGN_IN_LIMIT, staffUser.email);
   }
   return staffUser;
-}
-
-export async function changeOwnPassword(
-  { database },
-  staffUser,
-  { currentPassword, newPassword },
-) {
-  const { id, email, sessionId } = staffUser;
-  await consumeRateLimit(database, ACCOUNT_SIGN_IN_LIMIT, email);
-  const row = await database('staff_users').where({ id }).first();
-  if (!(await verifyPassword(row.passwordHash, currentPassword))) {
-    throw createFieldError(
-      'currentPassword',
-      'wrong_password',
-      'currentPassword is wrong',
-    );
-  }
-  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
-  await database.transaction(async transaction => {
-    await transaction('staff_users').where({ id }).update({ passwordHash });
-    await endStaffSessions(transaction, id, { exceptSessionId: sessionId });
-    await recordAuditEvent(transaction, staffUser, {
-      action: 'update',
-      resourceType: 'staffUser',
-      resourceId: id,
-      changedFields: ['password'],
-    });
-  });
 }
