@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // A test server opens up to 21 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 4,
     projects: [
       {
         test: {

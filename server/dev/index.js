@@ -72,7 +72,7 @@ await runCommand(async () => {
   const fakeProvider = await startFakeProvider({ port: port + 1 });
   const mailCatcher = await startMailCatcher({ inboxPort: port + 2 });
   const config = loadConfig({
-    ...getDefaultSettings(port),
+    ...getDefaultSettings({ port, databaseUrl }),
     ...process.env,
     ...fakeProvider.settings,
     DATABASE_URL: databaseUrl,

@@ -1,10 +1,10 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { CommandError } from '../src/lib/command.js';
+import { CONNECTION_TIMEOUT_MS } from '../src/lib/connections.js';
 
 const UNDEFINED_DATABASE = '3D000';
 const INSUFFICIENT_PRIVILEGE = '42501';
-const CONNECTION_TIMEOUT_MS = 5000;
 // The password of the role that the README creates. Trust authentication ignores it.
 const DEFAULT_PASSWORD = 'yiriwa';
 
@@ -17,6 +17,10 @@ export function getLocalDatabaseUrl(databaseName) {
     process.env.PGPASSWORD ?? DEFAULT_PASSWORD,
   );
   return `postgres://${userName}:${password}@localhost/${databaseName}`;
+}
+
+export function getDatabaseName(databaseUrl) {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 export function replaceDatabaseName(databaseUrl, databaseName) {
@@ -63,9 +67,7 @@ export async function createDatabaseIfMissing(databaseUrl) {
     if (error.code !== UNDEFINED_DATABASE) {
       throw error;
     }
-    const databaseName = decodeURIComponent(
-      new URL(databaseUrl).pathname.slice(1),
-    );
+    const databaseName = getDatabaseName(databaseUrl);
     await runStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
       `CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`,

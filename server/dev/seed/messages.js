@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import sharp from 'sharp';
 import { addToInstant } from '../../src/lib/dates.js';
 import {
   markRepliesRead,
@@ -7,6 +5,7 @@ import {
 } from '../../src/messages/service.js';
 import { sendStaffReply } from '../../src/messages/staffService.js';
 import { broadcastNotification } from '../../src/notifications/broadcasts.js';
+import { renderArtwork } from './artwork.js';
 import { USER_LOGINS } from './users.js';
 
 // Each message is [minutes ago, sender role, body, artwork domain?].
@@ -43,13 +42,6 @@ const rewindClock = (context, minutes) => {
   const instant = addToInstant(context.clock.now(), { minutes: -minutes });
   return { ...context, clock: { now: () => instant } };
 };
-
-async function renderArtwork(domain) {
-  const url = new URL(`artwork/cover-${domain}.svg`, import.meta.url);
-  return sharp(await readFile(url))
-    .png()
-    .toBuffer();
-}
 
 async function seedThread(context, userId, thread) {
   const staffUser = await context.database('staff_users').first();

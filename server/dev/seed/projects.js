@@ -1,13 +1,9 @@
-import { addToDate, addToInstant, getToday } from '../../src/lib/dates.js';
+import { addToDate, getToday } from '../../src/lib/dates.js';
 import { storeArtwork } from './artwork.js';
+import { buildPublication } from './buildPublication.js';
 import { PROJECT_CATALOG } from './projectCatalog.js';
 
 const PLANNED_START_DELAY_DAYS = 120;
-
-function buildPublication({ clock }, ageDays) {
-  const publishedAt = addToInstant(clock.now(), { days: -ageDays });
-  return { published: true, publishedAt, createdAt: publishedAt };
-}
 
 function storeProjectImages(config, { domain, updates }) {
   const hasUpdateImages = updates.some(update => update.imageCount);
@@ -18,13 +14,13 @@ function storeProjectImages(config, { domain, updates }) {
 }
 
 async function seedProject(context, entry, [coverId, mirroredImageId]) {
-  const { database } = context;
+  const { database, clock } = context;
   const { updates, ageDays, fundedPercent, ...fields } = entry;
   const today = getToday(context);
   const [project] = await database('projects')
     .insert({
       ...fields,
-      ...buildPublication(context, ageDays),
+      ...buildPublication(clock, ageDays),
       coverId,
       startDate: addToDate(today, {
         days: fields.status === 'planned' ? PLANNED_START_DELAY_DAYS : -ageDays,
@@ -33,7 +29,7 @@ async function seedProject(context, entry, [coverId, mirroredImageId]) {
     .returning('id');
   for (const { title, body, imageCount = 0, ...update } of updates) {
     await database('project_updates').insert({
-      ...buildPublication(context, update.ageDays),
+      ...buildPublication(clock, update.ageDays),
       projectId: project.id,
       date: addToDate(today, { days: -update.ageDays }),
       title,

@@ -1,22 +1,11 @@
 import { storeReportFile } from '../../src/reports/files.js';
 import { storeArtwork } from './artwork.js';
+import { buildPublication } from './buildPublication.js';
 import { NEWS_ITEMS } from './publications/news.js';
 import { ENGLISH_PAGES } from './publications/pagesEn.js';
 import { FRENCH_PAGES } from './publications/pagesFr.js';
 import { renderReportPdf } from './publications/reportPdf.js';
 import { listSampleReports } from './publications/reports.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-function buildPublication(clock, ageDays) {
-  const publishedAt = new Date(clock.now() - ageDays * DAY_MS);
-  return {
-    published: true,
-    publishedAt,
-    createdAt: publishedAt,
-    updatedAt: publishedAt,
-  };
-}
 
 async function seedNews({ config, database, clock }) {
   const rows = NEWS_ITEMS.map(async ({ title, domain, ageDays, body }) => {
