@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { readMailedCode } from '../fixtures/memberships.js';
 
 export const postLogin = (server, { email, password }) =>
   server.api.post('/auth/login').send({ email, password });
@@ -23,3 +24,12 @@ export const postPhoto = (server, user, bytes, contentType = 'image/jpeg') =>
     .post('/me/photo')
     .set(user.headers)
     .attach('photo', bytes, { filename: 'photo.jpg', contentType });
+
+export const deleteAccount = (server, { headers, password }) =>
+  server.api.delete('/me').set(headers).send({ password });
+
+export async function eraseByMailedCode(server, email) {
+  await server.api.post('/erasure-requests').send({ email }).expect(204);
+  const code = await readMailedCode(server, email);
+  return server.api.post('/erasure-requests/confirm').send({ email, code });
+}

@@ -7,8 +7,8 @@ import {
   getCalendarDate,
   getStartOfDay,
 } from '../../src/lib/dates.js';
+import { assertProperty } from '../support/properties.js';
 
-const SEED = 20270110;
 const calendarDates = fc
   .date({
     min: new Date('2000-01-01'),
@@ -18,15 +18,12 @@ const calendarDates = fc
   .map(instant => instant.toISOString().slice(0, 10));
 
 it('counts the days that were added', () => {
-  fc.assert(
-    fc.property(
-      calendarDates,
-      fc.integer({ min: -5000, max: 5000 }),
-      (date, days) => {
-        expect(countDaysBetween(date, addToDate(date, { days }))).toBe(days);
-      },
-    ),
-    { seed: SEED },
+  assertProperty(
+    calendarDates,
+    fc.integer({ min: -5000, max: 5000 }),
+    (date, days) => {
+      expect(countDaysBetween(date, addToDate(date, { days }))).toBe(days);
+    },
   );
 });
 
@@ -37,14 +34,9 @@ it('keeps the start of a day on that day in any time zone', () => {
     'America/Montreal',
     'Pacific/Auckland',
   );
-  fc.assert(
-    fc.property(calendarDates, timeZones, (date, timeZone) => {
-      expect(getCalendarDate(getStartOfDay(date, timeZone), timeZone)).toBe(
-        date,
-      );
-    }),
-    { seed: SEED },
-  );
+  assertProperty(calendarDates, timeZones, (date, timeZone) => {
+    expect(getCalendarDate(getStartOfDay(date, timeZone), timeZone)).toBe(date);
+  });
 });
 
 it.each([

@@ -5,11 +5,12 @@ import {
 } from '../../src/erasure/images.js';
 import { eraseUser } from '../../src/erasure/service.js';
 import {
+  deleteAccount,
+  eraseByMailedCode,
   expectFieldErrors,
   getProfile,
   postLogin,
 } from '../accounts/support.js';
-import { readMailedCode } from '../fixtures/memberships.js';
 import {
   applySettlement,
   createDonation,
@@ -22,25 +23,16 @@ import { listMediaFiles } from './inspection.js';
 
 const server = useTestServer();
 
-const deleteAccount = ({ headers, password }) =>
-  server.api.delete('/me').set(headers).send({ password });
-
 const listWallNames = async () =>
   (await server.api.get('/donations/wall')).body.items.map(
     item => item.displayName,
   );
 
-async function eraseByMailedCode(email) {
-  await server.api.post('/erasure-requests').send({ email }).expect(204);
-  const code = await readMailedCode(server, email);
-  return server.api.post('/erasure-requests/confirm').send({ email, code });
-}
-
 test('deleting the account ends its session and credentials, and anonymizes the wall', async () => {
   const user = await createUser(server);
   await createDonation(server, { userId: user.id });
 
-  await deleteAccount(user).expect(204);
+  await deleteAccount(server, user).expect(204);
 
   await getProfile(server, user).expect(401);
   await postLogin(server, user).expect(422);
@@ -50,7 +42,7 @@ test('deleting the account ends its session and credentials, and anonymizes the 
 test('a wrong password deletes nothing and keeps the session', async () => {
   const user = await createUser(server);
 
-  const response = await deleteAccount({ ...user, password: 'wrong' });
+  const response = await deleteAccount(server, { ...user, password: 'wrong' });
 
   expectFieldErrors(response, { password: 'wrong_password' });
   await getProfile(server, user).expect(200);
@@ -58,7 +50,7 @@ test('a wrong password deletes nothing and keeps the session', async () => {
 
 test('the address of a deleted account can register again', async () => {
   const { email, password, fullName, headers } = await createUser(server);
-  await deleteAccount({ headers, password });
+  await deleteAccount(server, { headers, password });
 
   await server.api
     .post('/auth/register')
@@ -71,7 +63,7 @@ test('deleting an account leaves the guest donations of its unverified address',
   await createDonation(server, { payerEmail, payerName: 'Moussa Sow' });
   const user = await createUser(server, { email: payerEmail });
 
-  await deleteAccount(user).expect(204);
+  await deleteAccount(server, user).expect(204);
 
   expect(await listWallNames()).toEqual(['Moussa Sow']);
 });
@@ -84,13 +76,13 @@ test('a guest donor erases their donations and nobody else’s', async () => {
     paidAt: '2027-01-01T10:00:00Z',
   });
 
-  await eraseByMailedCode(payerEmail);
+  await eraseByMailedCode(server, payerEmail);
 
   expect(await listWallNames()).toEqual([null, 'Moussa Sow']);
 });
 
 test('an unknown address gets the same answers as a known one', async () => {
-  const response = await eraseByMailedCode('unknown@example.org');
+  const response = await eraseByMailedCode(server, 'unknown@example.org');
 
   expect(response.status).toBe(204);
 });

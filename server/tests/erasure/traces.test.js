@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { deleteAccount, eraseByMailedCode } from '../accounts/support.js';
 import { createDonation } from '../fixtures/payments.js';
 import { createUserWithAllRecords } from '../fixtures/personalData.js';
+import { runDelayedJobs } from '../support/jobs.js';
 import { useTestServer } from '../support/useTestServer.js';
 import {
   dumpDatabase,
@@ -19,27 +20,11 @@ beforeEach(async () => {
   user = await createUserWithAllRecords(server);
 });
 
-function deleteAccount() {
-  const { headers, password } = user;
-  return server.api.delete('/me').set(headers).send({ password }).expect(204);
-}
+const deleteUser = () => deleteAccount(server, user).expect(204);
 
-async function eraseByMailedCode() {
-  const { email } = user;
-  await server.api.post('/erasure-requests').send({ email }).expect(204);
-  const code = await readMailedCode(server, email);
-  await server.api
-    .post('/erasure-requests/confirm')
-    .send({ email, code })
-    .expect(204);
-}
-
-async function runJobsIncludingDelayed() {
-  await server.database.raw(
-    `SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
-     FROM graphile_worker.jobs`,
-  );
-  await server.runJobs();
+async function eraseUserAddress() {
+  const response = await eraseByMailedCode(server, user.email);
+  expect(response.status).toBe(204);
 }
 
 test('createUserWithAllRecords fills every table that can hold personal data', async () => {
@@ -79,15 +64,15 @@ test('a confirmed erasure request also covers the guest payments of the address'
     publicMessage,
   });
 
-  await eraseByMailedCode();
+  await eraseUserAddress();
 
   const values = [...user.personalValues, publicMessage];
   expect(await findTraces(server.database, values)).toEqual([]);
 });
 
 describe.each([
-  ['deleting the account', deleteAccount],
-  ['a confirmed erasure request', eraseByMailedCode],
+  ['deleting the account', deleteUser],
+  ['a confirmed erasure request', eraseUserAddress],
 ])('%s', (_, erasePerson) => {
   test('leaves no personal value in any table, job or file', async () => {
     await erasePerson();
@@ -108,7 +93,7 @@ describe.each([
     await erasePerson();
     const mailCount = server.sentMail.length;
 
-    await runJobsIncludingDelayed();
+    await runDelayedJobs(server);
 
     const failedJobs = await server
       .database('graphile_worker.jobs')

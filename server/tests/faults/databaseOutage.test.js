@@ -13,9 +13,9 @@ import {
   createDeployment,
   expectCleanExit,
   listMailRecipients,
-  selectJobs,
   startInstance,
   startProxiedInstance,
+  waitForRunningJob,
 } from './support/deployment.js';
 import { buildClientHeaders } from './support/payments.js';
 import { startTcpProxy } from './support/tcpProxy.js';
@@ -137,9 +137,7 @@ it('keeps running when the database is cut while a job runs', async () => {
     DATABASE_URL: databaseProxy.url,
   });
   await createDonation(deployment);
-  await waitUntil(() =>
-    selectJobs(deployment, 'sendReceiptMail').whereNotNull('locked_by').first(),
-  );
+  await waitForRunningJob(deployment, 'sendReceiptMail');
 
   databaseProxy.cutConnections();
   smtpProxy.cutConnections();

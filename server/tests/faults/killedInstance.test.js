@@ -8,13 +8,15 @@ import {
   buildDonationRequest,
   fetchDonationTotals,
 } from '../payments/paymentClient.js';
-import { mapConcurrently, SEED, waitUntil } from './support/concurrency.js';
+import { selectJobs } from '../support/jobs.js';
+import { SEED } from '../support/properties.js';
+import { mapConcurrently, waitUntil } from './support/concurrency.js';
 import {
   createDeployment,
   expectCleanExit,
   listMailRecipients,
-  selectJobs,
   startInstance,
+  waitForRunningJob,
 } from './support/deployment.js';
 import {
   buildClientHeaders,
@@ -161,9 +163,7 @@ it('sends the mail that a killed instance had started to send', async () => {
     SMTP_URL: smtpProxy.url,
   });
   const { payerEmail } = await createDonation(deployment);
-  await waitUntil(() =>
-    selectJobs(deployment, 'sendReceiptMail').whereNotNull('locked_by').first(),
-  );
+  await waitForRunningJob(deployment, 'sendReceiptMail');
 
   await killedInstance.stop('SIGKILL');
   // Replaces the wait for the heartbeat timeout, far below the queue's own 4 hours.

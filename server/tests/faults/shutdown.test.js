@@ -3,6 +3,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { createDonation } from '../fixtures/payments.js';
 import { createUser } from '../fixtures/users.js';
 import { connectUser, waitForEvent } from '../messages/socketClient.js';
+import { selectJobs } from '../support/jobs.js';
 import { waitUntil } from './support/concurrency.js';
 import {
   createDeployment,
@@ -70,11 +71,7 @@ it('finishes the job in progress', async () => {
 
   expect(await exited).toBe(0);
   expect(listMailRecipients(deployment)).toEqual([payerEmail]);
-  expect(
-    await deployment
-      .database('graphile_worker.jobs')
-      .where({ taskIdentifier: 'sendReceiptMail' }),
-  ).toEqual([]);
+  expect(await selectJobs(deployment, 'sendReceiptMail')).toEqual([]);
 });
 
 it('closes sockets so that their clients reconnect', async () => {

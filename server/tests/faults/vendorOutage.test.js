@@ -7,13 +7,12 @@ import {
   postPayment,
   startCheckout,
 } from '../payments/paymentClient.js';
+import { rescheduleJobs, selectJobs } from '../support/jobs.js';
 import { waitUntil } from './support/concurrency.js';
 import {
   createDeployment,
   expectCleanExit,
   listMailRecipients,
-  selectJobs,
-  skipRetryBackoff,
   startProxiedInstance,
 } from './support/deployment.js';
 
@@ -45,7 +44,7 @@ it.for(OUTAGES)(
 
     instance.proxy.cutConnections();
     instance.proxy.restoreTraffic();
-    await skipRetryBackoff(deployment);
+    await rescheduleJobs(deployment);
     await waitUntil(
       async () => !(await selectJobs(deployment, 'sendReceiptMail').first()),
     );

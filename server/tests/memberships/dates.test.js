@@ -6,8 +6,7 @@ import {
   getMembershipStatus,
   schedulePeriods,
 } from '../../src/memberships/dates.js';
-
-const OPTIONS = { seed: 20270110, numRuns: 300 };
+import { assertProperty } from '../support/properties.js';
 
 const dateArbitrary = fc
   .integer({ min: 0, max: 3000 })
@@ -17,9 +16,6 @@ const purchaseArbitrary = dateArbitrary.map(paidDate => ({
   durationMonths: 12,
 }));
 const purchasesArbitrary = fc.array(purchaseArbitrary, { minLength: 1 });
-
-const assertProperty = (...parameters) =>
-  fc.assert(fc.property(...parameters), OPTIONS);
 
 test('a payment buys a full year from the later of its date and the current end', () => {
   assertProperty(dateArbitrary, purchaseArbitrary, (endDate, purchase) => {

@@ -4,11 +4,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { answerNewMessages } from '../../dev/teamReplies.js';
 import { listAttachmentIds } from '../../src/messages/attachments.js';
 import {
-  createAttachmentBytes,
   createStaffReply,
   createUserMessage,
   listStoredMessages,
 } from '../fixtures/messaging.js';
+import { buildUploadImage } from '../fixtures/staff.js';
 import { createStaffUser, createUser } from '../fixtures/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { connectUser, listEvents } from './socketClient.js';
@@ -76,7 +76,7 @@ describe('a staff reply', () => {
   });
 
   test('is stored once, with one image, when its request is repeated', async () => {
-    const imageBytes = await createAttachmentBytes();
+    const imageBytes = await buildUploadImage();
     const postImage = () =>
       postReply()
         .field('clientMessageId', 'a')

@@ -7,8 +7,9 @@ import { RECIPIENT_BATCH_SIZE } from '../../src/notifications/inbox.js';
 import { createProject, createProjectUpdate } from '../fixtures/content.js';
 import { broadcastNewsItem } from '../fixtures/messaging.js';
 import { createUser } from '../fixtures/users.js';
+import { runDelayedJobs } from '../support/jobs.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { getInbox, patchPrefs, runDelayedJobs } from './support.js';
+import { getInbox, patchPrefs } from './support.js';
 
 const send = vi.fn();
 const server = useTestServer({

@@ -2,8 +2,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { markRepliesRead } from '../../src/messages/service.js';
 import { createStaffReply, createUserMessage } from '../fixtures/messaging.js';
 import { createUser } from '../fixtures/users.js';
+import { runDelayedJobs } from '../support/jobs.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { patchPrefs, runDelayedJobs } from './support.js';
+import { patchPrefs } from './support.js';
 
 const server = useTestServer();
 let user;

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { createUser } from '../fixtures/users.js';
+import { runDelayedJobs } from '../support/jobs.js';
 import { useTestServer } from '../support/useTestServer.js';
-import { getInbox, patchPrefs, runDelayedJobs } from './support.js';
+import { getInbox, patchPrefs } from './support.js';
 
 const server = useTestServer({
   settings: { FOUNDATION_TIME_ZONE: 'Africa/Nairobi' },

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { anonymizePayments } from '../../src/payments/anonymization.js';
+import { deleteAccount } from '../accounts/support.js';
 import {
   applySettlement,
   createDonation,
@@ -19,9 +20,6 @@ const anonymize = payer =>
   server.database.transaction(transaction =>
     anonymizePayments(transaction, payer),
   );
-
-const deleteAccount = ({ headers, password }) =>
-  server.api.delete('/me').set(headers).send({ password }).expect(204);
 
 describe('anonymizePayments', () => {
   it('erases a guest, and keeps the amount, date and receipt number', async () => {
@@ -108,7 +106,7 @@ describe('a membership payment of a deleted account', () => {
 
   it('is recorded and goes to review', async () => {
     const { user, settlement } = await createPendingMembership();
-    await deleteAccount(user);
+    await deleteAccount(server, user).expect(204);
     expect(await applySettlement(server, settlement)).toMatchObject({
       status: 'succeeded',
       userId: null,

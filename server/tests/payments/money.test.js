@@ -7,12 +7,10 @@ import {
   formatDecimal,
   formatMoney,
 } from '../../src/lib/money.js';
+import { assertProperty } from '../support/properties.js';
 
 const amountArbitrary = fc.bigInt({ min: 0n, max: 10n ** 13n }).map(Number);
 const currencyArbitrary = fc.constantFrom('EUR', 'XOF');
-
-const assertProperty = (...propertyArguments) =>
-  fc.assert(fc.property(...propertyArguments), { seed: 655_957, numRuns: 500 });
 
 describe('convertAmount', () => {
   it('is within half a franc of the exact parity', () => {
@@ -106,4 +104,10 @@ describe('formatting', () => {
       },
     );
   });
+});
+
+it('combines the totals of a month with more refunds than donations', () => {
+  expect(combineTotals({ eurMinor: -25_000, xofMinor: -100_000 }, 'EUR')).toBe(
+    -40_245,
+  );
 });

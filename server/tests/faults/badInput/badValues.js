@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import fc from 'fast-check';
-import { SEED } from '../support/concurrency.js';
+import { encodeCursor } from '../../../src/lib/pagination.js';
+import { SEED } from '../../support/properties.js';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -38,9 +39,6 @@ const VALUES_BY_FORMAT = {
   ],
 };
 const CURSOR_ELEMENTS = ['x', '', 1e308, true, UNKNOWN_ID, '9999999-01-01'];
-
-const encodeCursor = values =>
-  Buffer.from(JSON.stringify(values)).toString('base64url');
 
 // Compressible text would stay under PostgreSQL's size limit for an index entry.
 const buildIncompressibleText = length =>

@@ -1,7 +1,5 @@
 import { vi } from 'vitest';
 
-export const SEED = 20270110;
-
 const WAIT_OPTIONS = { timeout: 120_000, interval: 100 };
 
 /** Repeats `callback` until it stops throwing, and returns its result. */

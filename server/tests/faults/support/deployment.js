@@ -2,7 +2,9 @@ import supertest from 'supertest';
 import { expect, onTestFinished } from 'vitest';
 import { startMailCatcher } from '../../../dev/mailCatcher/index.js';
 import { createTestServer } from '../../support/createTestServer.js';
+import { selectJobs } from '../../support/jobs.js';
 import { startProductionServer } from '../../support/startProductionServer.js';
+import { waitUntil } from './concurrency.js';
 import { startTcpProxy } from './tcpProxy.js';
 
 // graphile-worker calls console.trace when a fetch fails while its pool stops.
@@ -60,12 +62,7 @@ export async function expectCleanExit(instance) {
 export const listMailRecipients = ({ mailCatcher }) =>
   mailCatcher.messages.map(message => message.to.text);
 
-export const selectJobs = ({ database }, taskName) =>
-  database('graphile_worker.jobs').where({ taskIdentifier: taskName });
-
-/** Makes the waiting jobs due now, in place of their backoff. */
-export function skipRetryBackoff({ database }) {
-  return database.raw(
-    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
+export const waitForRunningJob = (deployment, taskName) =>
+  waitUntil(() =>
+    selectJobs(deployment, taskName).whereNotNull('locked_by').first(),
   );
-}
