@@ -44,7 +44,12 @@ export function parseSchedules() {
     .map(([task, job]) => ({
       task,
       match: job.schedule,
-      options: { jobKey: task, backfillPeriod: BACKFILL_PERIOD_MS },
+      // A queue runs one job at a time, so slow runs cannot occupy every worker.
+      options: {
+        jobKey: task,
+        queueName: task,
+        backfillPeriod: BACKFILL_PERIOD_MS,
+      },
     }));
   return parseCronItems(cronItems);
 }
