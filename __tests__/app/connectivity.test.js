@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork';
 import { useConfig } from '../../src/hooks/useConfig';
-import { useIsOffline } from '../../src/hooks/useConnectivity';
+import { useIsOffline } from '../../src/hooks/useIsOffline';
 import { startConnectivityMonitor } from '../../src/runtime/connectivityMonitor';
 import { createConnectivityStore } from '../../src/stores/connectivityStore';
 import { renderHookWithRuntime } from '../support/renderWithRuntime';

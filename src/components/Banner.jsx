@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsOffline } from '../hooks/useConnectivity';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { covers } from '../assets/covers';
-import { useIsOffline } from '../hooks/useConnectivity';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { tones } from '../theme';
 import { getImageVariantUrl } from '../utils/getImageVariantUrl';
 

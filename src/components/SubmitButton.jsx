@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
-import { useIsOffline } from '../hooks/useConnectivity';
 import { useErrorMessage } from '../hooks/useErrorMessage';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { Button } from './Button';
 import { Notice } from './Notice';
 

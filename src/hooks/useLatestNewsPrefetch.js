@@ -1,7 +1,7 @@
 import { hashKey, noop } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useIsOffline } from './useConnectivity';
+import { useIsOffline } from './useIsOffline';
 import { buildNewsItemQuery } from './useNews';
 import { useRuntime } from './useRuntime';
 

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { DAY_MS, MINUTE_MS } from '../utils/durations';
 import { subscribeToForeground } from '../utils/subscribeToForeground';
-import { useIsOffline } from './useConnectivity';
+import { useIsOffline } from './useIsOffline';
 import { useSyncPayment } from './usePayment';
 import { useRuntime } from './useRuntime';
 import { useStoredPayments } from './useStoredPayments';

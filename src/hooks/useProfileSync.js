@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useIsOffline } from './useConnectivity';
+import { useIsOffline } from './useIsOffline';
 import { useLanguage } from './useLanguage';
 import { useProfileQuery, useUpdateProfile } from './useProfile';
 import { useSession } from './useSession';

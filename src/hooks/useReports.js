@@ -4,8 +4,8 @@ import { PERSISTED } from '../api/queryPersistence';
 import { fetchReportPage } from '../services/reportService';
 import { reportDownloadsStore } from '../stores/reportDownloadsStore';
 import { useApiClient } from './useApiClient';
-import { useIsOffline } from './useConnectivity';
 import { useCursorQuery } from './useCursorQuery';
+import { useIsOffline } from './useIsOffline';
 import { usePersistedStore } from './usePersistedStore';
 
 const reportKeys = { list: ['reports', 'list'] };

@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import { z } from 'zod/v3';
 
 import { createFormValidator } from '../utils/createFormValidator';
-import { useIsOffline } from './useConnectivity';
+import { useIsOffline } from './useIsOffline';
 
 /**
  * A Formik form that `onSubmit(values)` sends to the server. `rules` maps fields to

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { restartQuery } from '../api/restartQuery';
-import { useIsOffline } from '../hooks/useConnectivity';
+import { useIsOffline } from '../hooks/useIsOffline';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { refreshNotifications } from '../hooks/useNotifications';
 import { usePersistedStore } from '../hooks/usePersistedStore';

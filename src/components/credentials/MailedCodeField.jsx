@@ -3,8 +3,8 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnectivity';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { fonts, spacing, typography } from '../../theme';
 import { Button } from '../Button';
 import { ChainedField } from '../ChainedField';

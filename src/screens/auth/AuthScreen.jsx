@@ -9,7 +9,7 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
-import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { sizes, spacing } from '../../theme';
 

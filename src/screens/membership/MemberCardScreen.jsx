@@ -9,7 +9,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { useCardStatus } from '../../hooks/useCardStatus';
-import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMemberCard } from '../../hooks/useMembership';
 import { useRefreshAccount } from '../../hooks/useProfile';
 import { radii, spacing } from '../../theme';

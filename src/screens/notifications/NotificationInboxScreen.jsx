@@ -7,8 +7,8 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { useIsOffline } from '../../hooks/useConnectivity';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import {
   useMarkNotificationsRead,

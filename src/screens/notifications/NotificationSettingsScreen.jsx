@@ -9,8 +9,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useIsOffline } from '../../hooks/useConnectivity';
 import { useErrorToast } from '../../hooks/useErrorToast';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import {
   useNotificationPrefs,

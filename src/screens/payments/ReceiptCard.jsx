@@ -7,8 +7,8 @@ import { Divider } from '../../components/Divider';
 import { StatusBadge } from '../../components/Tag';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { getDonationTargetName } from '../../utils/getDonationTargetName';
 import { getPaymentDate } from '../../utils/getPaymentDate';
-import { getDonationTargetName } from '../wall/getDonationTargetName';
 
 /** Returns [label, value] pairs; a row that does not apply to the payment is omitted. */
 const buildRows = (payment, t, { formatMoney, formatDateTime }) => {

@@ -8,7 +8,7 @@ import { GradientBlock } from '../../components/GradientBlock';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useReducedMotion } from '../../components/useReducedMotion';
-import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 export const CARD_OVERLAP = 40;

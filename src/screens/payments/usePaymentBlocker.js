@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfig } from '../../hooks/useConfig';
-import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { listPaymentMethods } from './paymentMethods';
 
 /** The translated reason why no payment in `currency` can start, or null. */

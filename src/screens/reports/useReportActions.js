@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/Toast';
-import { useIsOffline } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOpenPdf } from '../../hooks/useOpenPdf';
 import { useReportDownload } from '../../hooks/useReportDownload';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
-import { useIsOffline } from '../../hooks/useConnectivity';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCancelTransfer } from '../../hooks/useTransfer';
 
 export const CancelTransferButton = ({ paymentId }) => {

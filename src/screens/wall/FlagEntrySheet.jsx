@@ -5,8 +5,8 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
-import { useIsOffline } from '../../hooks/useConnectivity';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useFlagDonation } from '../../hooks/useWallFlags';
 import { colors, radii } from '../../theme';
 

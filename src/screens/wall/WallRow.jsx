@@ -6,8 +6,8 @@ import { Avatar } from '../../components/Avatar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
+import { getDonationTargetName } from '../../utils/getDonationTargetName';
 import { keepOnOneLine } from '../../utils/keepOnOneLine';
-import { getDonationTargetName } from './getDonationTargetName';
 
 // Line breaks would let one entry fill several screens of the wall.
 const joinLines = text => text.replace(/[\n\v\f\r\u2028\u2029]\s*/g, ' ');

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import { useRuntime } from './useRuntime';
 
 /** True while the server cannot be reached, whatever the phone's network state. */
