@@ -1,4 +1,5 @@
 import { getRequestLanguage, getTranslator } from '../lib/i18n.js';
+import { selectImageSize } from '../lib/imageSizes.js';
 import { compileTemplate } from '../lib/templates.js';
 import { sendWebPage } from '../lib/webPages.js';
 import { getFoundationSettings } from '../settings/repository.js';
@@ -8,8 +9,7 @@ import { getShareUrl } from './urls.js';
 const renderArticle = compileTemplate(new URL('article.hbs', import.meta.url));
 
 // Visitors may be on a slow network, and link previews refuse heavy images.
-const selectMediumImages = text =>
-  text.replaceAll('/large.webp', '/medium.webp');
+const selectMediumImages = text => selectImageSize(text, 'medium');
 
 async function listStoreLinks(database) {
   const { playStoreUrl, appStoreUrl } = await getFoundationSettings(database);

@@ -16,7 +16,7 @@ import {
 
 const server = useTestServer();
 
-const anonymize = payer =>
+const anonymizePayer = payer =>
   server.database.transaction(transaction =>
     anonymizePayments(transaction, payer),
   );
@@ -30,7 +30,7 @@ describe('anonymizePayments', () => {
     const { amountMinor, paidAt, receiptNumber } = await server
       .database('payments')
       .first();
-    await anonymize({ userId: null, email: 'fatou.ba@example.org' });
+    await anonymizePayer({ userId: null, email: 'fatou.ba@example.org' });
     expect(await server.database('payments').first()).toMatchObject({
       amountMinor,
       paidAt,
@@ -48,7 +48,7 @@ describe('anonymizePayments', () => {
   it('leaves other payers untouched', async () => {
     const user = await createUser(server);
     await createDonation(server, { payerName: 'Koffi Mensah' });
-    await anonymize({ userId: user.id, email: null });
+    await anonymizePayer({ userId: user.id, email: null });
     expect(await fetchWallEntries(server)).toMatchObject([
       { displayName: 'Koffi Mensah' },
     ]);
@@ -56,7 +56,7 @@ describe('anonymizePayments', () => {
 
   it('stops a receipt mail that is still queued', async () => {
     const payment = await createDonation(server);
-    await anonymize({ userId: null, email: payment.payerEmail });
+    await anonymizePayer({ userId: null, email: payment.payerEmail });
     await server.runJobs();
     expect(server.sentMail).toEqual([]);
   });
@@ -119,7 +119,7 @@ describe('a membership payment of a deleted account', () => {
       const { user, settlement } = await createPendingMembership();
       await Promise.all([
         applySettlement(server, settlement),
-        anonymize({ userId: user.id, email: user.email }),
+        anonymizePayer({ userId: user.id, email: user.email }),
       ]);
     }
     expect(

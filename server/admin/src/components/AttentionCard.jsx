@@ -17,9 +17,9 @@ export const AttentionCard = ({ icon, count, label, to }) => {
           display: 'flex',
           justifyContent: 'flex-start',
           height: '100%',
-          gapx: 2,
+          gap: 2,
+          px: 2,
           py: { xs: 1.25, sm: 2 },
-          p: 2,
         }}
       >
         <IconTile

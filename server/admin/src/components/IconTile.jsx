@@ -1,4 +1,5 @@
 import { Avatar } from '@mui/material';
+import { selectImageSize } from '../../../src/lib/imageSizes.js';
 import { tones } from '../tokens.js';
 
 /** A Feather `icon` on a tinted tile, which `imageUrl` replaces when it loads. */
@@ -11,7 +12,7 @@ export const IconTile = ({
   <Avatar
     variant="rounded"
     alt=""
-    src={imageUrl?.replace('large.webp', 'small.webp')}
+    src={selectImageSize(imageUrl, 'small')}
     sx={{
       width: size,
       height: size,

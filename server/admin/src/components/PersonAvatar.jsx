@@ -1,5 +1,6 @@
 import { Avatar } from '@mui/material';
 import { Heart } from 'react-feather';
+import { selectImageSize } from '../../../src/lib/imageSizes.js';
 import { tones } from '../tokens.js';
 
 const getInitials = name =>
@@ -14,7 +15,7 @@ export const PersonAvatar = ({ name, photoUrl, size = 44 }) => (
   <Avatar
     aria-hidden
     alt=""
-    src={photoUrl?.replace('large.webp', 'small.webp')}
+    src={selectImageSize(photoUrl, 'small')}
     sx={{
       width: size,
       height: size,

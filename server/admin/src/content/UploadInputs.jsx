@@ -1,6 +1,7 @@
 import { Box, FormHelperText, IconButton, Link, Stack } from '@mui/material';
 import { InputHelperText, required, useInput, useTranslate } from 'react-admin';
 import { FileText, Upload, X } from 'react-feather';
+import { selectImageSize } from '../../../src/lib/imageSizes.js';
 import { FileButton, IMAGE_TYPES } from '../components/FileButton.jsx';
 import { IconTile } from '../components/IconTile.jsx';
 import { useUpload } from '../hooks/useUpload.js';
@@ -55,7 +56,7 @@ const ImagePreview = ({ url, onRemove }) => {
     <Box sx={{ position: 'relative' }}>
       <Box
         component="img"
-        src={url.replace('large.webp', 'medium.webp')}
+        src={selectImageSize(url, 'medium')}
         alt={translate('uploads.preview')}
         sx={{
           display: 'block',

@@ -11,13 +11,15 @@ export function useLiveConversations() {
     if (isSessionExpired) {
       return undefined;
     }
-    const refresh = () =>
+    const invalidateConversations = () =>
       queryClient.invalidateQueries({
         predicate: ({ queryKey: [path] }) =>
           /^(conversations|dashboard)/.test(path),
       });
     const socket = io('/staff', { transports: ['websocket'] });
-    socket.on('connect', refresh).on('conversation:updated', refresh);
+    socket
+      .on('connect', invalidateConversations)
+      .on('conversation:updated', invalidateConversations);
     return () => {
       socket.disconnect();
     };
