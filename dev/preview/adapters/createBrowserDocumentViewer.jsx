@@ -4,7 +4,11 @@ const FRAME_STYLE = { flex: 1, border: 0 };
 
 const PdfView = ({ uri, style }) => (
   <View style={style}>
-    <iframe title="PDF" src={uri} style={FRAME_STYLE} />
+    <iframe
+      title="PDF"
+      src={`${uri}#toolbar=0&view=FitH`}
+      style={FRAME_STYLE}
+    />
   </View>
 );
 
