@@ -21,6 +21,8 @@ const OTHER_PATHS = [
   'audit-events',
   'account',
   'payments/create',
+  'expenses/create',
+  'transfer-accounts/create',
   'payment-reviews',
   'totals',
   'members/create',

@@ -97,6 +97,37 @@ test('cash is recorded, refunded, totalled and exported', async ({
   );
 });
 
+test('a cash donor with no address is erased', async ({
+  page,
+  openBackOffice,
+}) => {
+  await openBackOffice('/payments/create');
+  await page.getByLabel('Amount').fill('5000');
+  await page.getByLabel('Full name').fill('Aïssatou Traoré');
+  await pressButton(page, 'Record and issue the receipt');
+  await confirmAction(page, 'Erase the payer');
+
+  await expect(page.getByRole('definition').first()).toHaveText('Erased');
+});
+
+test('payments are filtered by project', async ({
+  server,
+  page,
+  openBackOffice,
+}) => {
+  const project = await server.runFixture('createProject', {
+    title: 'A well in Thiès',
+  });
+  await server.runFixture('createDonation', { projectId: project.id });
+  await server.runFixture('createDonation');
+  await openBackOffice('/payments');
+  await expect(page.getByRole('listitem')).toHaveCount(2);
+
+  await chooseOption(page, 'Project', project.title);
+
+  await expect(page.getByRole('listitem')).toHaveText([/A well in Thiès/]);
+});
+
 test('a cash membership renews an existing member', async ({
   server,
   page,
@@ -131,6 +162,32 @@ test('an expense of a project is recorded', async ({
   await expect(page.getByRole('listitem')).toContainText(
     /Solar pump.*A well in Thiès · Equipment.*1,250,000/,
   );
+});
+
+test('an expense is recorded once when its response is lost', async ({
+  page,
+  openBackOffice,
+}) => {
+  await openBackOffice('/expenses/create');
+  await page.getByLabel('Label').fill('Solar pump');
+  await chooseOption(page, 'Category', 'Equipment');
+  await page.getByLabel('Amount').fill('5000');
+  await page.route(
+    '**/staff/expenses',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await Promise.all([
+    page.waitForEvent('requestfailed'),
+    pressButton(page, 'Save'),
+  ]);
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('listitem')).toHaveText([/5,000\sF\sCFA/]);
 });
 
 test('an edited expense stays in francs', async ({

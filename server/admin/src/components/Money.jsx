@@ -19,13 +19,24 @@ const SYMBOL_BY_CURRENCY = { EUR: '€', XOF: 'F CFA' };
 const validateAmount = value =>
   typeof value === 'string' && value ? `fieldErrors.${value}` : undefined;
 
+/** A guessed currency would store an amount 100 times too large or too small. */
+function useCurrency(fixedCurrency) {
+  const formCurrency = useWatch({ name: 'currency' });
+  const currency = fixedCurrency ?? formCurrency;
+  if (!SYMBOL_BY_CURRENCY[currency]) {
+    throw new Error(
+      `MoneyInput needs a currency prop, or a currency in the form's defaultValues (useWatch misses an input's defaultValue), received ${currency}`,
+    );
+  }
+  return currency;
+}
+
 /**
  * A required amount, typed in euros or francs and stored in minor units. The
  * currency is the `currency` prop, or else the form's `currency` field.
  */
 export const MoneyInput = ({ source, label, currency: fixedCurrency }) => {
-  const formCurrency = useWatch({ name: 'currency' });
-  const currency = fixedCurrency ?? formCurrency ?? 'EUR';
+  const currency = useCurrency(fixedCurrency);
   const { formatMoney } = useFormatters();
   const { id, field, fieldState } = useInput({
     source,

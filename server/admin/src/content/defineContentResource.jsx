@@ -19,6 +19,7 @@ export function defineContentResource({
   icon,
   Row,
   Inputs,
+  defaultValues,
   deleteWarning,
 }) {
   const getKey = suffix => `content.${name}.${suffix}`;
@@ -41,6 +42,7 @@ export function defineContentResource({
     return (
       <CreatePage
         title={getKey('create')}
+        defaultValues={defaultValues}
         getSaveLabel={getSaveLabel}
         transform={values => ({ ...values, clientRequestId })}
       >

@@ -180,7 +180,6 @@ const Inputs = () => (
           source="currency"
           label="fields.currency"
           choices={CURRENCY_CHOICES}
-          defaultValue="EUR"
           validate={required()}
         />
         <MoneyInput source="goalMinor" label="fields.goalMinor" />
@@ -192,6 +191,7 @@ const Inputs = () => (
 export const projectsResource = defineContentResource({
   name: 'projects',
   icon: Layers,
+  defaultValues: { currency: 'EUR' },
   deleteWarning: 'content.projects.deleteWarning',
   Row,
   Inputs,

@@ -10,6 +10,7 @@ import { useParams } from 'react-router-dom';
 import { CreatePage, EditPage } from '../components/FormPage.jsx';
 import { AutoGrid, Columns, Section } from '../components/Page.jsx';
 import { useApiQuery } from '../hooks/useApi.js';
+import { buildRequestDefaults } from '../utils/generateRequestId.js';
 import { getToday } from '../utils/getToday.js';
 import { CountryInput, LanguageInput } from './ContactInputs.jsx';
 
@@ -87,7 +88,11 @@ const PeriodSection = () => {
 };
 
 export const MemberCreate = () => (
-  <CreatePage title="members.create" redirect="show">
+  <CreatePage
+    title="members.create"
+    redirect="show"
+    defaultValues={buildRequestDefaults}
+  >
     <Columns aside={<PeriodSection />}>
       <DetailsSection />
     </Columns>

@@ -72,6 +72,7 @@ const ListActions = () => {
         <TextInput
           source="email"
           label="members.fields.email"
+          helperText="members.eraseDonor.hint"
           type="email"
           autoComplete="off"
           validate={required()}

@@ -6,6 +6,7 @@ import { ListPage } from '../components/ListPage.jsx';
 import { ListRow } from '../components/ListRow.jsx';
 import { MoneyField, MoneyInput } from '../components/Money.jsx';
 import { Columns, Section } from '../components/Page.jsx';
+import { buildRequestDefaults } from '../utils/generateRequestId.js';
 
 const Row = ({ record: plan }) => {
   const [language] = useLocaleState();
@@ -64,7 +65,7 @@ export const PlanList = () => (
 );
 
 export const PlanCreate = () => (
-  <CreatePage title="plans.create">
+  <CreatePage title="plans.create" defaultValues={buildRequestDefaults}>
     <PlanInputs />
   </CreatePage>
 );

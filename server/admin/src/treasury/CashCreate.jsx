@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   AutocompleteInput,
   BooleanInput,
@@ -15,19 +14,14 @@ import { CreatePage } from '../components/FormPage.jsx';
 import { MoneyInput } from '../components/Money.jsx';
 import { AutoGrid, Columns, Section } from '../components/Page.jsx';
 import { useFormatters } from '../hooks/useFormatters.js';
-import { buildChoices } from '../utils/buildChoices.js';
+import { LanguageInput } from '../members/ContactInputs.jsx';
 import { KIND_CHOICES } from './paymentChoices.js';
 import {
-  CURRENCY_DEFAULTS,
+  buildCreateDefaults,
   CurrencyInput,
   FundInput,
   PastDateInput,
 } from './SharedInputs.jsx';
-
-const LANGUAGE_CHOICES = buildChoices('languages', ['fr', 'en']);
-
-// crypto.randomUUID needs HTTPS, which a first installation may not have yet.
-const generateKey = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
 const describeMember = member =>
   [member.fullName, member.memberNumber ?? member.email]
@@ -47,7 +41,14 @@ function buildRequest(values) {
         }
       : { planId: values.planId };
   const payer = userId ? { userId } : { payerName, payerEmail, language };
-  return { kind, currency, date, ...purpose, ...payer };
+  return {
+    idempotencyKey: values.clientRequestId,
+    kind,
+    currency,
+    date,
+    ...purpose,
+    ...payer,
+  };
 }
 
 const PlanInput = () => {
@@ -69,7 +70,7 @@ const PlanInput = () => {
 
 const CashInputs = () => {
   const [kind, userId] = useWatch({ name: ['kind', 'userId'] });
-  const isDonation = kind !== 'membership';
+  const isDonation = kind === 'donation';
   return (
     <Columns
       aside={
@@ -95,13 +96,7 @@ const CashInputs = () => {
                 type="email"
                 autoComplete="off"
               />
-              <SelectInput
-                source="language"
-                label="cash.language"
-                choices={LANGUAGE_CHOICES}
-                defaultValue="fr"
-                validate={required()}
-              />
+              <LanguageInput label="cash.language" />
             </>
           )}
           {isDonation && (
@@ -119,7 +114,6 @@ const CashInputs = () => {
           source="kind"
           label="payments.kind"
           choices={KIND_CHOICES}
-          defaultValue="donation"
         />
         <AutoGrid>
           <CurrencyInput />
@@ -136,19 +130,15 @@ const CashInputs = () => {
   );
 };
 
-export const CashCreate = () => {
-  // One key for the life of the form, so that a retry after a timeout records nothing twice.
-  const [idempotencyKey] = useState(generateKey);
-  return (
-    <CreatePage
-      title="cash.title"
-      defaultValues={CURRENCY_DEFAULTS}
-      subtitle="cash.subtitle"
-      saveLabel="cash.save"
-      redirect="show"
-      transform={values => ({ ...buildRequest(values), idempotencyKey })}
-    >
-      <CashInputs />
-    </CreatePage>
-  );
-};
+export const CashCreate = () => (
+  <CreatePage
+    title="cash.title"
+    defaultValues={() => ({ ...buildCreateDefaults(), kind: 'donation' })}
+    subtitle="cash.subtitle"
+    saveLabel="cash.save"
+    redirect="show"
+    transform={buildRequest}
+  >
+    <CashInputs />
+  </CreatePage>
+);

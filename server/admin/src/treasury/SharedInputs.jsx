@@ -6,11 +6,13 @@ import {
   SelectInput,
 } from 'react-admin';
 import { CURRENCY_CHOICES } from '../utils/buildChoices.js';
+import { buildRequestDefaults } from '../utils/generateRequestId.js';
 import { getToday } from '../utils/getToday.js';
 
-// Set on the form: useWatch misses an input's own defaultValue, and MoneyInput
-// would read francs as euros.
-export const CURRENCY_DEFAULTS = { currency: 'XOF' };
+export const buildCreateDefaults = () => ({
+  currency: 'XOF',
+  ...buildRequestDefaults(),
+});
 
 export const CurrencyInput = () => (
   <SelectInput

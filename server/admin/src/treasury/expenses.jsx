@@ -17,7 +17,7 @@ import { AutoGrid, Section } from '../components/Page.jsx';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { buildChoices } from '../utils/buildChoices.js';
 import {
-  CURRENCY_DEFAULTS,
+  buildCreateDefaults,
   CurrencyInput,
   FundInput,
   PastDateInput,
@@ -94,7 +94,7 @@ export const expensesResource = {
     />
   ),
   create: (
-    <CreatePage title="expenses.create" defaultValues={CURRENCY_DEFAULTS}>
+    <CreatePage title="expenses.create" defaultValues={buildCreateDefaults}>
       <Inputs />
     </CreatePage>
   ),

@@ -14,7 +14,7 @@ import { ListRow } from '../components/ListRow.jsx';
 import { AutoGrid, Section } from '../components/Page.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { buildChoices } from '../utils/buildChoices.js';
-import { CURRENCY_DEFAULTS, CurrencyInput } from './SharedInputs.jsx';
+import { buildCreateDefaults, CurrencyInput } from './SharedInputs.jsx';
 
 const KIND_ICONS = { bank: Home, mobileMoney: Smartphone };
 const KIND_CHOICES = buildChoices(
@@ -44,14 +44,13 @@ const Row = ({ record }) => {
 };
 
 const Inputs = () => {
-  const kind = useWatch({ name: 'kind' }) ?? 'bank';
+  const kind = useWatch({ name: 'kind' });
   return (
     <Section>
       <RadioButtonGroupInput
         source="kind"
         label="payments.kind"
         choices={KIND_CHOICES}
-        defaultValue="bank"
       />
       <AutoGrid minWidth={360}>
         <CurrencyInput />
@@ -97,7 +96,7 @@ export const transferAccountsResource = {
   create: (
     <CreatePage
       title="transferAccounts.create"
-      defaultValues={CURRENCY_DEFAULTS}
+      defaultValues={() => ({ ...buildCreateDefaults(), kind: 'bank' })}
       transform={clearUnusedBic}
     >
       <Inputs />

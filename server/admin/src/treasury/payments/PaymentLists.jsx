@@ -1,8 +1,10 @@
 import { Box, Button } from '@mui/material';
 import { useState } from 'react';
 import {
+  AutocompleteInput,
   DateInput,
   FilterLiveForm,
+  ReferenceInput,
   SelectInput,
   useListContext,
   useTranslate,
@@ -104,6 +106,9 @@ const PaymentFilters = () => {
               choices={CURRENCY_CHOICES}
               {...FILTER_PROPS}
             />
+            <ReferenceInput source="projectId" reference="projects">
+              <AutocompleteInput label="treasury.project" {...FILTER_PROPS} />
+            </ReferenceInput>
             <DateInput source="from" label="treasury.from" {...FILTER_PROPS} />
             <DateInput source="to" label="treasury.to" {...FILTER_PROPS} />
           </AutoGrid>
