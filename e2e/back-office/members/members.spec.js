@@ -99,6 +99,37 @@ test('finds a member and corrects their address', async ({
   await expectAccessiblePage(page);
 });
 
+test('keeps a corrected address when an earlier read answers late', async ({
+  page,
+  server,
+  openBackOffice,
+}) => {
+  const { id } = await server.runFixture('createMember');
+  await openBackOffice(`/members/${id}/show`);
+  await expect(page.getByRole('definition').first()).toBeVisible();
+  let releaseRead;
+  await page.route(
+    `**/staff/members/${id}`,
+    async route => {
+      const response = await route.fetch();
+      releaseRead = () => route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await page.getByRole('link', { name: 'Edit details' }).click();
+  await expect.poll(() => releaseRead).toBeDefined();
+  await page.getByLabel('E-mail', { exact: true }).fill('ines@example.org');
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('link', { name: 'Edit details' })).toBeVisible();
+
+  await Promise.all([page.waitForEvent('requestfinished'), releaseRead()]);
+
+  await expectAccessiblePage(page);
+  await expect(page.getByRole('definition').first()).toHaveText(
+    'ines@example.org',
+  );
+});
+
 test('erases a member', async ({ page, server, openBackOffice }) => {
   const { id } = await server.runFixture('createMember');
   await openBackOffice(`/members/${id}/show`);

@@ -1,5 +1,5 @@
 import { Card, Stack } from '@mui/material';
-import { useIsMutating } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   CreateBase,
@@ -122,8 +122,14 @@ export const EditPage = ({
   resource,
   ...formProps
 }) => {
-  const listPath = `/${useResourceContext({ resource })}`;
+  const resourceName = useResourceContext({ resource });
+  const listPath = `/${resourceName}`;
+  const queryClient = useQueryClient();
   const [conflictingUpdate, setConflictingUpdate] = useState(null);
+
+  // A read that started before the save would overwrite the saved record in the cache.
+  const cancelRecordReads = () =>
+    queryClient.cancelQueries({ queryKey: [resourceName, 'getOne'] });
 
   // The form itself notifies of every failure.
   function handleSaveError(error, update) {
@@ -137,7 +143,10 @@ export const EditPage = ({
       id={id}
       resource={resource}
       mutationMode="pessimistic"
-      mutationOptions={{ onError: handleSaveError }}
+      mutationOptions={{
+        onMutate: cancelRecordReads,
+        onError: handleSaveError,
+      }}
       redirect={redirect ?? backTo ?? 'list'}
       transform={transform}
       queryOptions={{ onError: undefined }}
