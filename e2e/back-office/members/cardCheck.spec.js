@@ -11,13 +11,11 @@ async function openCardCheck({ page, server }) {
 
 async function scanPhoto({ page, server }, qrPayload) {
   const image = await server.runFixture('renderQrCode', qrPayload);
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'card.png',
-      mimeType: 'image/png',
-      buffer: Buffer.from(image, 'base64'),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'card.png',
+    mimeType: 'image/png',
+    buffer: Buffer.from(image, 'base64'),
+  });
 }
 
 const getVerdict = page => page.getByRole('heading', { level: 2 });
@@ -68,6 +66,26 @@ test('checks a genuine, an expired and an altered card offline, after a reload',
   await scanPhoto({ page, server }, alteredPayload);
   await expect(getVerdict(page)).toHaveText('Not genuine');
   await expect(page.getByRole('definition')).toHaveCount(0);
+});
+
+test('checks a card signed with a newer key only once back online', async ({
+  page,
+  server,
+  openBackOffice,
+}) => {
+  await openBackOffice('/');
+  await openCardCheck({ page, server });
+  await page.context().setOffline(true);
+  const qrPayload = await server.runFixture('issueCardWithNewKey');
+
+  await scanPhoto({ page, server }, qrPayload);
+  await expect(getVerdict(page)).toHaveText('Cannot be checked');
+  await expect(page.getByRole('definition')).toHaveCount(0);
+
+  await page.context().setOffline(false);
+  await dismissResult(page);
+  await scanPhoto({ page, server }, qrPayload);
+  await expect(getVerdict(page)).toHaveText('Valid');
 });
 
 test("shows an editor the member's name from the camera", async ({

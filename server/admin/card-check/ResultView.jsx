@@ -82,14 +82,15 @@ export const ResultView = ({ result, translate, formatDate, onDismiss }) => {
           })}
         </p>
       )}
-      {status !== 'unchecked' && (
-        <p className="hint">
-          {translate(`source.${source}`, { date: today && formatDate(today) })}{' '}
-          {source === 'signedOut' && (
-            <a href="/admin/#/login">{translate('result.signIn')}</a>
-          )}
-        </p>
-      )}
+      <p className="hint">
+        {status !== 'unchecked' &&
+          translate(`source.${source}`, {
+            date: today && formatDate(today),
+          })}{' '}
+        {source === 'signedOut' && (
+          <a href="/admin/#/login">{translate('result.signIn')}</a>
+        )}
+      </p>
       <div className="actions">
         <button className="primary" onClick={onDismiss}>
           <Maximize size={20} aria-hidden />

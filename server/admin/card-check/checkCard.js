@@ -1,10 +1,15 @@
-import { getCardStatus, verifyCard } from '../../src/members/verifyCard.js';
+import {
+  getCardStatus,
+  isSignedByUnknownKey,
+  verifyCard,
+} from '../../src/members/verifyCard.js';
 import { fetchJson } from './fetchJson.js';
 import { readOfflineData } from './offlineData.js';
 
 async function checkOffline(qrPayload) {
   const offlineData = readOfflineData();
-  if (!offlineData) {
+  // The stored keys lack any that is newer than the download, or that was retired.
+  if (!offlineData || isSignedByUnknownKey(qrPayload, offlineData.keys)) {
     return { status: 'unchecked' };
   }
   // The Swedish date format is YYYY-MM-DD.

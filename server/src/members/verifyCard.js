@@ -1,4 +1,4 @@
-import { compactVerify, importJWK } from 'jose';
+import { compactVerify, decodeProtectedHeader, importJWK } from 'jose';
 
 const ALGORITHM = 'ES256';
 
@@ -20,6 +20,18 @@ export async function verifyCard(qrPayload, keys) {
     return JSON.parse(new TextDecoder().decode(payload));
   } catch {
     return null;
+  }
+}
+
+/** Says whether `qrPayload` has a card's header, with the id of a key that `keys` lacks. */
+export function isSignedByUnknownKey(qrPayload, keys) {
+  try {
+    const { alg, kid } = decodeProtectedHeader(qrPayload);
+    return (
+      alg === ALGORITHM && Boolean(kid) && !keys.some(key => key.kid === kid)
+    );
+  } catch {
+    return false;
   }
 }
 
