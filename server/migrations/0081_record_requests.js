@@ -1,4 +1,9 @@
-const TABLE_NAMES = ['expenses', 'transfer_accounts', 'membership_plans'];
+const TABLE_NAMES = [
+  'expenses',
+  'transfer_accounts',
+  'membership_plans',
+  'users',
+];
 
 const alterTables = (knex, change) =>
   knex.raw(TABLE_NAMES.map(name => `ALTER TABLE ${name} ${change};`).join(''));

@@ -70,6 +70,12 @@ describe('adding a member', () => {
     });
   });
 
+  test('adds one member when the form is sent again', async () => {
+    await addMember({ clientRequestId: 'form-1' });
+    const { body } = await addMember({ clientRequestId: 'form-1' });
+    expect(await listMembers()).toMatchObject([{ id: body.id }]);
+  });
+
   test.each([
     [{ email: 'Taken@example.org' }, { email: 'email_taken' }],
     [{ endDate: '2026-01-01' }, { endDate: 'end_before_start' }],
