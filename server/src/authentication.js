@@ -2,26 +2,25 @@ import { findSession } from './accounts/sessions.js';
 import { createError } from './lib/errors.js';
 import { findStaffUserByToken, STAFF_COOKIE_NAME } from './staff/sessions.js';
 
-const createSessionError = () =>
-  createError('unauthenticated', 'The session is missing or invalid');
+export function requireSession(session) {
+  if (!session) {
+    throw createError('unauthenticated', 'The session is missing or invalid');
+  }
+  return session;
+}
 
 async function authenticateUser(context, request) {
   const token = request.get('Authorization')?.replace(/^Bearer /i, '');
-  const session = token && (await findSession(context, token));
-  if (!session) {
-    throw createSessionError();
-  }
+  const session = requireSession(token && (await findSession(context, token)));
   request.user = session.user;
   request.sessionId = session.sessionId;
 }
 
-async function authenticateStaffUser(context, request) {
+export async function authenticateStaffUser(context, request) {
   const token = request.cookies[STAFF_COOKIE_NAME];
-  request.staffUser =
-    typeof token === 'string' && (await findStaffUserByToken(context, token));
-  if (!request.staffUser) {
-    throw createSessionError();
-  }
+  request.staffUser = requireSession(
+    typeof token === 'string' && (await findStaffUserByToken(context, token)),
+  );
 }
 
 async function authenticateAdmin(context, request) {

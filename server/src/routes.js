@@ -13,6 +13,7 @@ import { registerHomeRoutes } from './home/routes.js';
 import { registerStaffLedgerRoutes } from './ledger/staffRoutes.js';
 import { registerStaffMemberRoutes } from './members/staffRoutes.js';
 import { registerMembershipRoutes } from './memberships/routes.js';
+import { registerStaffPlanRoutes } from './memberships/staffRoutes.js';
 import { registerMessageRoutes } from './messages/routes.js';
 import { registerStaffMessageRoutes } from './messages/staffRoutes.js';
 import { registerNewsRoutes } from './news/routes.js';
@@ -73,6 +74,7 @@ export function registerApiRoutes(router, context) {
   registerStaffTransferRoutes(router, context);
   registerStaffExpenseRoutes(router, context);
   registerStaffMemberRoutes(router, context);
+  registerStaffPlanRoutes(router, context);
 }
 
 /** Registers the HTML pages under /web. */

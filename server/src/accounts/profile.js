@@ -1,7 +1,8 @@
 import { sumUserDonationsThisYear } from '../donations/totals.js';
-import { getToday } from '../lib/dates.js';
+import { getToday, getYear } from '../lib/dates.js';
 import { requireRecord } from '../lib/errors.js';
 import { getImageUrl } from '../lib/images.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { normalizeText, parseRequiredText } from '../lib/text.js';
 import { parseCountry, parsePhone } from './contactDetails.js';
 import { updateUser } from './repository.js';
@@ -20,7 +21,7 @@ export async function buildProfile(context, user) {
     memberNumber: user.memberNumber,
     createdAt: user.createdAt,
     donatedThisYear: {
-      year: Number(getToday(context).slice(0, 4)),
+      year: getYear(getToday(context)),
       totals: await sumUserDonationsThisYear(context, user.id),
     },
   };
@@ -30,18 +31,13 @@ export async function buildProfile(context, user) {
 export function parseProfileChanges(user, fields) {
   const getCountry = () =>
     'country' in fields ? parseCountry(fields.country) : user.country;
-  const parserByField = {
-    fullName: text => parseRequiredText(text, 'fullName'),
+  return parseFields(fields, {
+    fullName: parseRequiredText,
     country: parseCountry,
     phone: text => parsePhone(text, getCountry()),
     city: normalizeText,
-    language: language => language,
-  };
-  return Object.fromEntries(
-    Object.entries(parserByField)
-      .filter(([field]) => field in fields)
-      .map(([field, parseValue]) => [field, parseValue(fields[field])]),
-  );
+    language: keepValue,
+  });
 }
 
 /** Changes the editable fields that `fields` holds, and returns the users row. */

@@ -1,9 +1,9 @@
 import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { buildContainsPattern, parseRequiredText } from '../lib/text.js';
 import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
-import { keepValue, parseFields } from './parseFields.js';
-import { lockVersion } from './versions.js';
+import { lockVersion } from '../staff/versions.js';
 
 const FIRST_VERSION = 1;
 

@@ -1,5 +1,5 @@
-import { addToDate, getToday } from '../lib/dates.js';
-import { EXPIRING_DAY_COUNT } from '../memberships/dates.js';
+import { getToday } from '../lib/dates.js';
+import { buildStatusConditions } from '../memberships/statusConditions.js';
 
 export async function countOpenTasks(database) {
   const { rows } = await database.raw(`
@@ -18,15 +18,12 @@ export async function listMissingSetupSteps(database) {
   return Object.keys(rows[0]).filter(step => !rows[0][step]);
 }
 
-export async function countUsersByMembershipStatus(context) {
-  const today = getToday(context);
-  const { rows } = await context.database.raw(
-    `SELECT count(*) FILTER (WHERE membership_end_date > :lastExpiringDate) AS active,
-      count(*) FILTER (WHERE membership_end_date BETWEEN :today AND :lastExpiringDate) AS expiring,
-      count(*) FILTER (WHERE membership_end_date < :today) AS expired,
-      count(*) FILTER (WHERE membership_end_date IS NULL) AS none
-    FROM users`,
-    { today, lastExpiringDate: addToDate(today, { days: EXPIRING_DAY_COUNT }) },
+export function countUsersByMembershipStatus(context) {
+  const { database } = context;
+  const conditionByStatus = buildStatusConditions(database, getToday(context));
+  return database('users').first(
+    Object.entries(conditionByStatus).map(([status, condition]) =>
+      database.raw('count(*) FILTER (WHERE ?) AS ??', [condition, status]),
+    ),
   );
-  return rows[0];
 }

@@ -1,8 +1,8 @@
-import { keepValue, parseFields } from '../content/parseFields.js';
 import { parseLedgerDate } from '../ledger/dates.js';
-import { createRecordHandlers } from '../ledger/recordHandlers.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { buildContainsPattern, parseRequiredText } from '../lib/text.js';
 import { requireProjectId } from '../projects/requireProjectId.js';
+import { createRecordHandlers } from '../staff/recordHandlers.js';
 import { fetchExpensePage, selectExpenses } from './repository.js';
 
 async function parseExpense(transaction, context, body) {

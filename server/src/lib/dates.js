@@ -16,6 +16,8 @@ export function getToday({ clock, config }) {
   return getCalendarDate(clock.now(), config.timeZone);
 }
 
+export const getYear = date => Number(date.slice(0, 4));
+
 export function getStartOfDay(date, timeZone) {
   return DateTime.fromISO(date, { zone: timeZone }).toJSDate();
 }

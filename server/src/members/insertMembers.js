@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getToday } from '../lib/dates.js';
+import { getToday, getYear } from '../lib/dates.js';
 import { createFieldError } from '../lib/errors.js';
 import {
   issueMemberNumbers,
@@ -18,7 +18,7 @@ export async function assignMemberNumbers(transaction, context, members) {
   const ownNumbers = members.map(member => member.memberNumber).filter(Boolean);
   await reserveMemberNumbers(transaction, ownNumbers);
   const missingCount = members.length - ownNumbers.length;
-  const year = Number(getToday(context).slice(0, 4));
+  const year = getYear(getToday(context));
   const newNumbers =
     missingCount > 0
       ? await issueMemberNumbers(transaction, year, missingCount)

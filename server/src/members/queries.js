@@ -1,33 +1,19 @@
-import { addToDate } from '../lib/dates.js';
+import {
+  buildPhoneTerm,
+  MAX_TERM_COUNT,
+  TRIGRAM_LENGTH,
+} from '../lib/searchTerms.js';
 import { buildContainsPattern } from '../lib/text.js';
-import { EXPIRING_DAY_COUNT } from '../memberships/dates.js';
+import { buildStatusConditions } from '../memberships/statusConditions.js';
 
-const MAX_TERM_COUNT = 6;
-const TRIGRAM_LENGTH = 3;
 const PHONE_PATTERN = /^\+?[\d\s().]{6,}$/;
 
 export const MEMBER_ORDER = { sortName: 'sort_name', id: 'id' };
 
-/** The SQL counterpart of `getMembershipStatus`. */
-function filterByStatus(query, status, today) {
-  const lastExpiringDate = addToDate(today, { days: EXPIRING_DAY_COUNT });
-  const conditionByStatus = {
-    none: ['membership_end_date IS NULL'],
-    expired: ['membership_end_date < ?', [today]],
-    expiring: [
-      'membership_end_date BETWEEN ? AND ?',
-      [today, lastExpiringDate],
-    ],
-    active: ['membership_end_date > ?', [lastExpiringDate]],
-  };
-  query.whereRaw(...conditionByStatus[status]);
-}
-
-/** A phone number is one term, without the spaces and leading zeros that E.164 omits. */
 function splitSearchTerms(searchText) {
   const text = searchText.normalize('NFC').trim();
   if (PHONE_PATTERN.test(text)) {
-    return [text.replace(/\D/g, '').replace(/^0+(?=\d{6})/, '')];
+    return [buildPhoneTerm(text)];
   }
   return text
     .split(/\s+/)
@@ -35,7 +21,6 @@ function splitSearchTerms(searchText) {
     .slice(0, MAX_TERM_COUNT);
 }
 
-/** The trigram index finds a shorter term only at the start of a word. */
 function filterByShortTerm(query, term) {
   query.whereRaw(
     `(sort_name LIKE fold_member_text(:prefix) OR sort_name LIKE '% ' || fold_member_text(:prefix)
@@ -59,7 +44,7 @@ function filterByTerm(query, term) {
 export function selectMembers(database, { q = '', status, today }) {
   const query = database('users').select('users.*');
   if (status) {
-    filterByStatus(query, status, today);
+    query.where(buildStatusConditions(database, today)[status]);
   }
   splitSearchTerms(q).forEach(term => filterByTerm(query, term));
   return query;

@@ -14,7 +14,6 @@ import {
   inviteAllMembers,
   inviteMember,
 } from './invitations.js';
-import { registerPlanRoutes } from './plans.js';
 
 const MAX_IMPORT_BYTES = 30 * MEGABYTE;
 
@@ -109,7 +108,6 @@ export function registerStaffMemberRoutes(router, context) {
   // The literal paths of the list come before /staff/members/:id.
   registerListRoutes(router, context);
   registerRecordRoutes(router, context);
-  registerPlanRoutes(router, context);
 
   router.post('/staff/erasures', async (request, response) => {
     await eraseDonor(

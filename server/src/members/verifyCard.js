@@ -1,6 +1,6 @@
 import { compactVerify, decodeProtectedHeader, importJWK } from 'jose';
 
-const ALGORITHM = 'ES256';
+export const CARD_ALGORITHM = 'ES256';
 
 /**
  * Returns the `{ memberNumber, validUntil }` that one of the public JWKs in
@@ -11,11 +11,11 @@ export async function verifyCard(qrPayload, keys) {
   const importKey = ({ kid }) =>
     importJWK(
       keys.find(key => key.kid === kid),
-      ALGORITHM,
+      CARD_ALGORITHM,
     );
   try {
     const { payload } = await compactVerify(qrPayload, importKey, {
-      algorithms: [ALGORITHM],
+      algorithms: [CARD_ALGORITHM],
     });
     return JSON.parse(new TextDecoder().decode(payload));
   } catch {
@@ -28,7 +28,9 @@ export function isSignedByUnknownKey(qrPayload, keys) {
   try {
     const { alg, kid } = decodeProtectedHeader(qrPayload);
     return (
-      alg === ALGORITHM && Boolean(kid) && !keys.some(key => key.kid === kid)
+      alg === CARD_ALGORITHM &&
+      Boolean(kid) &&
+      !keys.some(key => key.kid === kid)
     );
   } catch {
     return false;

@@ -1,5 +1,5 @@
 import { lockUser, updateUser } from '../accounts/repository.js';
-import { getCalendarDate } from '../lib/dates.js';
+import { getCalendarDate, getYear } from '../lib/dates.js';
 import { calculatePaidPeriod } from './dates.js';
 import { issueMemberNumbers } from './memberNumbers.js';
 import { rescheduleMembership } from './periods.js';
@@ -28,7 +28,7 @@ export async function grantMembership(transaction, { config }, payment) {
   await rescheduleMembership(transaction, user.id);
 
   if (!user.memberNumber) {
-    const year = Number(paidDate.slice(0, 4));
+    const year = getYear(paidDate);
     const [memberNumber] = await issueMemberNumbers(transaction, year, 1);
     await updateUser(transaction, user.id, { memberNumber });
   }

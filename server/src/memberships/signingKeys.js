@@ -1,8 +1,8 @@
 import { createPrivateKey, createPublicKey } from 'node:crypto';
 import { calculateJwkThumbprint, CompactSign } from 'jose';
 import { getToday } from '../lib/dates.js';
+import { CARD_ALGORITHM } from '../members/verifyCard.js';
 
-const ALGORITHM = 'ES256';
 // A truncated thumbprint keeps the QR code coarse enough for cheap cameras.
 const KEY_ID_LENGTH = 12;
 
@@ -34,7 +34,7 @@ export async function signCard(
     .update({ lastValidUntil: validUntil });
   const payload = JSON.stringify({ memberNumber, validUntil });
   return new CompactSign(new TextEncoder().encode(payload))
-    .setProtectedHeader({ alg: ALGORITHM, kid: keyId })
+    .setProtectedHeader({ alg: CARD_ALGORITHM, kid: keyId })
     .sign(privateKey);
 }
 
@@ -49,7 +49,7 @@ export async function listPublicKeys(context) {
   return keys.map(({ keyId, publicJwk }) => ({
     ...publicJwk,
     kid: keyId,
-    alg: ALGORITHM,
+    alg: CARD_ALGORITHM,
     use: 'sig',
   }));
 }

@@ -1,11 +1,10 @@
 import { promisify } from 'node:util';
 import cookieParser from 'cookie-parser';
 import { findSession, getSessionRoom } from '../accounts/sessions.js';
+import { authenticateStaffUser, requireSession } from '../authentication.js';
 import { convertToApiError } from '../lib/errorHandler.js';
-import { createError } from '../lib/errors.js';
 import { consumeRateLimit } from '../lib/rateLimits.js';
 import { registerPushToken } from '../notifications/prefs.js';
-import { findStaffUserByToken, STAFF_COOKIE_NAME } from '../staff/sessions.js';
 import { getUserRoom, STAFF_NAMESPACE } from './events.js';
 import { parseHandshake, parseMessage, parseReadReceipt } from './payloads.js';
 import { serializeMessageForUser } from './serialization.js';
@@ -30,13 +29,6 @@ const USER_EVENTS = {
 
 const parseCookies = promisify(cookieParser());
 
-function requireSession(session) {
-  if (!session) {
-    throw createError('unauthenticated', 'The session is missing or invalid');
-  }
-  return session;
-}
-
 function serializeError({ logger }, error) {
   const apiError = convertToApiError(error);
   if (apiError.status >= 500) {
@@ -45,7 +37,7 @@ function serializeError({ logger }, error) {
   return apiError.toJSON();
 }
 
-async function authenticateUser(context, socket) {
+async function authenticateUserSocket(context, socket) {
   const { token, pushToken } = parseHandshake(socket.handshake.auth);
   const { sessionId, user } = requireSession(
     token && (await findSession(context, token)),
@@ -56,12 +48,9 @@ async function authenticateUser(context, socket) {
   socket.data = { sessionId, userId: user.id };
 }
 
-async function authenticateStaffUser(context, { request }) {
+async function authenticateStaffSocket(context, { request }) {
   await parseCookies(request, null);
-  const token = request.cookies[STAFF_COOKIE_NAME];
-  requireSession(
-    typeof token === 'string' && (await findStaffUserByToken(context, token)),
-  );
+  await authenticateStaffUser(context, request);
 }
 
 /** The client reads a refusal from its `connect_error`, as `error.data`. */
@@ -121,9 +110,9 @@ function handleUserConnection(context, socket) {
 
 export function registerSocketHandlers(context) {
   const { io } = context;
-  io.use(createHandshakeMiddleware(context, authenticateUser));
+  io.use(createHandshakeMiddleware(context, authenticateUserSocket));
   io.on('connection', socket => handleUserConnection(context, socket));
   io.of(STAFF_NAMESPACE).use(
-    createHandshakeMiddleware(context, authenticateStaffUser),
+    createHandshakeMiddleware(context, authenticateStaffSocket),
   );
 }

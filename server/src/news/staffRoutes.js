@@ -1,8 +1,8 @@
-import { parseFields } from '../content/parseFields.js';
 import { registerContentRoutes } from '../content/routes.js';
 import { parseRichText } from '../content/sanitizeRichText.js';
 import { parseOptionalImageUrl } from '../content/uploadedFiles.js';
 import { getImageUrl } from '../lib/images.js';
+import { parseFields } from '../lib/parseFields.js';
 import { resolveImageUrls } from '../lib/richText.js';
 import { enqueueNewsNotifications } from '../notifications/broadcasts.js';
 

@@ -1,7 +1,7 @@
-import { keepValue, parseFields } from '../content/parseFields.js';
 import { registerContentRoutes } from '../content/routes.js';
 import { parseRichText } from '../content/sanitizeRichText.js';
 import { getRequestLanguage } from '../lib/i18n.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { resolveImageUrls } from '../lib/richText.js';
 import { parseRequiredText } from '../lib/text.js';
 

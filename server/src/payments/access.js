@@ -1,6 +1,6 @@
 import { createError, requireRecord } from '../lib/errors.js';
 import { hashToken } from '../lib/secrets.js';
-import { findPaymentDetails } from './repository.js';
+import { requirePaymentDetails } from './repository.js';
 
 // Hashes are compared, so that the comparison's duration reveals nothing.
 function matchesClientSecret(payment, clientSecret) {
@@ -24,10 +24,7 @@ export async function requireOwnPayment({ database }, request) {
     );
   }
   request.res.set('Cache-Control', 'private, no-store');
-  const payment = requireRecord(
-    await findPaymentDetails(database, request.params.id),
-    'Payment',
-  );
+  const payment = await requirePaymentDetails(database, request.params.id);
   const isOwner =
     (user && payment.userId === user.id) ||
     matchesClientSecret(payment, clientSecret);

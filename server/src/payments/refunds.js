@@ -3,11 +3,14 @@ import { getCalendarDate, getToday } from '../lib/dates.js';
 import { createFieldError } from '../lib/errors.js';
 import { PROVIDER_METHODS, requirePaymentProvider } from './methods.js';
 import { reconcilePayment } from './reconciliation.js';
-import { recordPaymentEvent, updatePayment } from './repository.js';
+import {
+  recordPaymentEvent,
+  requirePaymentDetails,
+  updatePayment,
+} from './repository.js';
 import { settlePayment } from './settlePayment.js';
 import { applyStaffAction } from './staffActions.js';
 import { createStaffPaymentError } from './staffErrorCodes.js';
-import { requirePaymentDetails } from './staffQueries.js';
 
 function requireRefundable({ status }) {
   if (status !== 'succeeded') {

@@ -1,3 +1,4 @@
+import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
 import { generateToken } from '../lib/secrets.js';
 
@@ -70,6 +71,13 @@ export function selectPaymentDetails(database) {
 
 export function findPaymentDetails(database, paymentId) {
   return selectPaymentDetails(database).where('payments.id', paymentId).first();
+}
+
+export async function requirePaymentDetails(database, paymentId) {
+  return requireRecord(
+    await findPaymentDetails(database, paymentId),
+    'Payment',
+  );
 }
 
 /** Applies the `kind`, `status`, `method` and `currency` that `filter` holds. */

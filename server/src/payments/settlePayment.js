@@ -1,6 +1,6 @@
 import { addToDonationTotals } from '../donations/totals.js';
 import { incrementYearlyCounter } from '../lib/counters.js';
-import { getCalendarDate } from '../lib/dates.js';
+import { getCalendarDate, getYear } from '../lib/dates.js';
 import { requireRecord } from '../lib/errors.js';
 import { enqueueJob } from '../lib/jobQueue.js';
 import {
@@ -26,7 +26,7 @@ const hasJustSucceeded = (previous, next) =>
   next.status === 'succeeded' && previous.status !== 'succeeded';
 
 async function issueReceiptNumber(transaction, { config }, paidAt) {
-  const year = Number(getCalendarDate(paidAt, config.timeZone).slice(0, 4));
+  const year = getYear(getCalendarDate(paidAt, config.timeZone));
   const value = await incrementYearlyCounter(transaction, 'receipt', year);
   return `R-${year}-${String(value).padStart(RECEIPT_DIGIT_COUNT, '0')}`;
 }

@@ -1,10 +1,9 @@
 import { filterByRange, parseDateRange } from '../ledger/dates.js';
-import { requireRecord } from '../lib/errors.js';
 import { fetchPage } from '../lib/pagination.js';
 import { getAvailableMethods } from './methods.js';
 import {
   filterPayments,
-  findPaymentDetails,
+  requirePaymentDetails,
   selectPaymentDetails,
 } from './repository.js';
 import { serializePayment } from './serialization.js';
@@ -59,13 +58,6 @@ function listEvents(database, paymentId) {
       'recordedAt',
       database.raw('coalesce(full_name, email) AS staff_user_name'),
     );
-}
-
-export async function requirePaymentDetails(database, paymentId) {
-  return requireRecord(
-    await findPaymentDetails(database, paymentId),
-    'Payment',
-  );
 }
 
 /** Returns a payment with its history. */

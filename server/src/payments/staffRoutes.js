@@ -3,13 +3,13 @@ import { cancelTransfer, receiveTransfer } from '../transfers/service.js';
 import { recordCashPayment } from './cash.js';
 import { createReceiptFile } from './receiptPdf.js';
 import { refundPayment } from './refunds.js';
+import { requirePaymentDetails } from './repository.js';
 import { resolveReview } from './reviews.js';
 import { eraseGuestPayer } from './staffActions.js';
 import {
   countPaymentTasks,
   getStaffPayment,
   listStaffPayments,
-  requirePaymentDetails,
 } from './staffQueries.js';
 
 const ACTION_BY_PATH_SEGMENT = {

@@ -1,21 +1,22 @@
+import {
+  buildPhoneTerm,
+  MAX_TERM_COUNT,
+  TRIGRAM_LENGTH,
+} from '../lib/searchTerms.js';
 import { isUuid } from '../lib/text.js';
 import { findTransferReference } from '../transfers/references.js';
 
-const MAX_TERM_COUNT = 6;
 const MAX_RARE_MATCH_COUNT = 2000;
-const TRIGRAM_LENGTH = 3;
 const NUMBER_PATTERN = /^\+?[\d\s().-]{6,}$/;
 
 const countLettersAndDigits = term => term.match(/[\p{L}\p{N}]/gu)?.length ?? 0;
 
-/** A phone number is one term, without the spaces and leading zeros that E.164 omits. */
 function splitTerms(text) {
   return NUMBER_PATTERN.test(text)
-    ? [text.replace(/\D/g, '').replace(/^0+(?=\d{6})/, '')]
+    ? [buildPhoneTerm(text)]
     : text.split(/\s+/).slice(0, MAX_TERM_COUNT);
 }
 
-/** A term too short for the trigram index matches only the start of a word. */
 function filterByTerms(query, terms) {
   for (const term of terms) {
     const prefix = countLettersAndDigits(term) < TRIGRAM_LENGTH ? '% ' : '%';

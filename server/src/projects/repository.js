@@ -21,7 +21,7 @@ const SUMMARY_COLUMNS = [
 ].map(column => `projects.${column}`);
 
 /** Builds a query of published projects with their running totals, for serializeProjectSummary. */
-export function selectPublishedProjects(database) {
+function selectPublishedProjects(database) {
   return database('projects')
     .leftJoin('donation_totals', 'donation_totals.projectId', 'projects.id')
     .select(...SUMMARY_COLUMNS, 'eurMinor', 'xofMinor', 'donationCount')

@@ -1,4 +1,3 @@
-import { keepValue, parseFields } from '../content/parseFields.js';
 import { registerContentRoutes } from '../content/routes.js';
 import { parseRichText } from '../content/sanitizeRichText.js';
 import {
@@ -7,6 +6,7 @@ import {
 } from '../content/uploadedFiles.js';
 import { getToday } from '../lib/dates.js';
 import { getImageUrl } from '../lib/images.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { resolveImageUrls } from '../lib/richText.js';
 import { parseRequiredText } from '../lib/text.js';
 import { enqueueProjectUpdateNotifications } from '../notifications/broadcasts.js';

@@ -1,8 +1,8 @@
 import { MAX_REPORT_BYTES } from '../content/limits.js';
-import { parseFields } from '../content/parseFields.js';
 import { registerContentRoutes } from '../content/routes.js';
 import { requireUploadedFile } from '../content/uploadedFiles.js';
 import { createFieldError } from '../lib/errors.js';
+import { parseFields } from '../lib/parseFields.js';
 import { parseRequiredText } from '../lib/text.js';
 import { readUpload } from '../lib/uploads.js';
 import { recordAuditEvent } from '../staff/auditLog.js';

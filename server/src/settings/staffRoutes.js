@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { parseFields } from '../content/parseFields.js';
-import { lockVersion } from '../content/versions.js';
 import { createFieldError } from '../lib/errors.js';
+import { parseFields } from '../lib/parseFields.js';
 import { normalizeText, parseEmail } from '../lib/text.js';
 import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
+import { lockVersion } from '../staff/versions.js';
 import { getFoundationSettings } from './repository.js';
 
 const httpsUrlSchema = z.url({ protocol: /^https$/ });

@@ -1,5 +1,5 @@
-import { keepValue } from '../content/parseFields.js';
 import { createFieldError } from '../lib/errors.js';
+import { keepValue } from '../lib/parseFields.js';
 import { normalizeText, parseRequiredText } from '../lib/text.js';
 
 const IBAN_PATTERN = /^[A-Z]{2}\d{2}[A-Z\d]{11,30}$/;

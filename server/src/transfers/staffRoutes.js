@@ -1,6 +1,6 @@
-import { parseFields } from '../content/parseFields.js';
-import { createRecordHandlers } from '../ledger/recordHandlers.js';
 import { fetchPage } from '../lib/pagination.js';
+import { parseFields } from '../lib/parseFields.js';
+import { createRecordHandlers } from '../staff/recordHandlers.js';
 import { TRANSFER_ACCOUNT_PARSERS } from './accounts.js';
 
 export function registerStaffTransferRoutes(router, context) {

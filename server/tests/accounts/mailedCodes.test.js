@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
 import { createUser } from '../fixtures/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { expectFieldErrors } from './support.js';

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createMember, readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
+import { createMember } from '../fixtures/memberships.js';
 import { createUser } from '../fixtures/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { expectFieldErrors, getProfile, postLogin } from './support.js';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { CREDENTIAL_REQUESTS_PER_CLIENT } from '../../src/accounts/limits.js';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
 import { createUser } from '../fixtures/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { expectFieldErrors, getProfile, postLogin } from './support.js';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
 
 export const postLogin = (server, { email, password }) =>
   server.api.post('/auth/login').send({ email, password });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { CODE_REQUESTS_PER_ADDRESS } from '../../src/accounts/limits.js';
 import { getProfile } from '../accounts/support.js';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
 import { createUser } from '../fixtures/users.js';
 import { useTestServer } from '../support/useTestServer.js';
 

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { issueMemberNumbers } from '../../src/memberships/memberNumbers.js';
-import { createMember, readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
+import { createMember } from '../fixtures/memberships.js';
 import { createUser, TEST_PASSWORD } from '../fixtures/users.js';
 import { buildList, CLEAN_LIST, useMemberApi } from './useMemberApi.js';
 

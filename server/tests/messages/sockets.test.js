@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createSession } from '../../src/accounts/sessions.js';
-import { readMailedCode } from '../fixtures/memberships.js';
+import { readMailedCode } from '../fixtures/mail.js';
 import {
   createStaffReply,
   createUserMessage,

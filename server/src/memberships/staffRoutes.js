@@ -1,6 +1,6 @@
-import { keepValue, parseFields } from '../content/parseFields.js';
-import { createRecordHandlers } from '../ledger/recordHandlers.js';
+import { keepValue, parseFields } from '../lib/parseFields.js';
 import { normalizeText, parseRequiredText } from '../lib/text.js';
+import { createRecordHandlers } from '../staff/recordHandlers.js';
 
 const PARSER_BY_FIELD = {
   nameEn: parseRequiredText,
@@ -12,7 +12,7 @@ const PARSER_BY_FIELD = {
 };
 
 /** Plans cannot be deleted, since payments and periods refer to them. */
-export function registerPlanRoutes(router, context) {
+export function registerStaffPlanRoutes(router, context) {
   router.get('/staff/plans', async (request, response) => {
     const items = await context
       .database('membership_plans')

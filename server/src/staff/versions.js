@@ -1,5 +1,5 @@
 import { requireRecord } from '../lib/errors.js';
-import { createStaffError } from '../staff/staffErrorCodes.js';
+import { createStaffError } from './staffErrorCodes.js';
 
 /** Locks and returns a row, or throws when it changed since the caller read `version`. */
 export async function lockVersion(transaction, tableName, { id, version }) {

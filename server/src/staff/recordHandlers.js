@@ -1,6 +1,6 @@
-import { lockVersion } from '../content/versions.js';
 import { requireRecord } from '../lib/errors.js';
-import { listChangedFields, recordAuditEvent } from '../staff/auditLog.js';
+import { listChangedFields, recordAuditEvent } from './auditLog.js';
+import { lockVersion } from './versions.js';
 
 /**
  * Returns the audited route handlers of a table that has a `version`, a
