@@ -1,11 +1,13 @@
 // published_at is the first publication: it survives unpublishing, orders the
 // lists, and marks that notifications were sent. version detects concurrent edits.
+// client_request_id identifies the creating form, so that its retry adds no second row.
 const PUBLICATION_COLUMNS = `
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   title text NOT NULL,
   published boolean NOT NULL DEFAULT false,
   published_at timestamptz(3) CHECK (published_at IS NOT NULL OR NOT published),
   version integer NOT NULL DEFAULT 1,
+  client_request_id text UNIQUE,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now()`;
 
@@ -26,6 +28,7 @@ export const up = knex =>
       start_date date NOT NULL,
       featured boolean NOT NULL DEFAULT false
     );
+    CREATE INDEX projects_created_at_index ON projects (created_at, id);
     CREATE INDEX projects_published_index ON projects (published_at, id) WHERE published;
 
     CREATE TABLE project_updates (
@@ -35,6 +38,7 @@ export const up = knex =>
       body text NOT NULL,
       image_ids uuid[] NOT NULL DEFAULT '{}'
     );
+    CREATE INDEX project_updates_created_at_index ON project_updates (created_at, id);
     CREATE INDEX project_updates_timeline_index ON project_updates (project_id, date, id);
 
     CREATE TABLE news_items (
@@ -42,6 +46,7 @@ export const up = knex =>
       body text NOT NULL,
       image_id uuid
     );
+    CREATE INDEX news_items_created_at_index ON news_items (created_at, id);
     CREATE INDEX news_items_published_index ON news_items (published_at, id) WHERE published;
 
     -- A replaced PDF gets a new file_id.
@@ -51,6 +56,7 @@ export const up = knex =>
       file_id uuid NOT NULL,
       size_bytes integer NOT NULL
     );
+    CREATE INDEX reports_created_at_index ON reports (created_at, id);
     CREATE INDEX reports_published_index ON reports (published_at, id) WHERE published;
 
     -- A slug has at most one page per language.
@@ -62,6 +68,7 @@ export const up = knex =>
       sort_order integer NOT NULL DEFAULT 0,
       UNIQUE (slug, language)
     );
+    CREATE INDEX pages_created_at_index ON pages (created_at, id);
   `);
 
 export const down = knex =>

@@ -10,7 +10,8 @@ export const up = knex =>
       price_xof_minor bigint NOT NULL CHECK (price_xof_minor > 0),
       duration_months integer NOT NULL DEFAULT 12,
       sort_order integer NOT NULL DEFAULT 0,
-      version integer NOT NULL DEFAULT 1
+      version integer NOT NULL DEFAULT 1,
+      client_request_id text UNIQUE
     );
     INSERT INTO membership_plans
       (name_en, name_fr, description_en, description_fr, price_eur_minor, price_xof_minor, sort_order)
@@ -18,6 +19,11 @@ export const up = knex =>
       ('Standard annual', 'Annuelle standard', NULL, NULL, 3000, 20000, 1),
       ('Reduced annual', 'Annuelle à tarif réduit', 'Students and low incomes',
         'Étudiants et revenus modestes', 1000, 6500, 2);
+
+    -- Statements drop the punctuation of a reference, so the search ignores it.
+    CREATE FUNCTION fold_payment_text(value text) RETURNS text
+      LANGUAGE sql IMMUTABLE PARALLEL SAFE
+      RETURN regexp_replace(fold_member_text(value), '[[:punct:]]', '', 'g');
 
     CREATE TABLE payments (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -44,7 +50,18 @@ export const up = knex =>
       review_reason text,
       paid_at timestamptz(3),
       status_changed_at timestamptz(3),
-      created_at timestamptz(3) NOT NULL
+      created_at timestamptz(3) NOT NULL,
+      transfer_reference text,
+      sender_phone text,
+      transaction_id text,
+      -- The amount that was asked for, when another amount arrived.
+      requested_minor bigint,
+      effective_at timestamptz(3) GENERATED ALWAYS AS (coalesce(paid_at, created_at)) STORED,
+      search_text text GENERATED ALWAYS AS (fold_payment_text(
+        coalesce(' ' || payer_name, '') || coalesce(' ' || payer_email, '')
+        || coalesce(' ' || receipt_number, '') || coalesce(' ' || transfer_reference, '')
+        || coalesce(' ' || sender_phone, '') || coalesce(' ' || replace(transaction_id, ' ', ''), '')
+      )) STORED
     );
     CREATE INDEX payments_user_history_index ON payments (user_id, created_at, id)
       WHERE user_id IS NOT NULL;
@@ -57,6 +74,19 @@ export const up = knex =>
       WHERE status IN ('failed', 'succeeded') AND provider_ref IS NOT NULL;
     CREATE INDEX payments_unpaid_index ON payments (created_at)
       WHERE status IN ('pending', 'failed') AND NOT anonymized;
+    CREATE UNIQUE INDEX payments_transfer_reference_index ON payments (transfer_reference)
+      WHERE transfer_reference IS NOT NULL;
+    CREATE INDEX payments_effective_at_index ON payments (effective_at, id);
+    CREATE INDEX payments_user_effective_at_index ON payments (user_id, effective_at, id)
+      WHERE user_id IS NOT NULL;
+    CREATE INDEX payments_search_index ON payments USING gin (search_text gin_trgm_ops);
+    CREATE INDEX payments_filter_index ON payments (method, status, kind, currency);
+    CREATE INDEX payments_review_index ON payments (effective_at, id) WHERE review_reason IS NOT NULL;
+
+    -- With these the planner reads the newest rows for a frequent filter, and an
+    -- index for a rare one.
+    ALTER TABLE payments ALTER search_text SET STATISTICS 1000;
+    CREATE STATISTICS payments_filter_statistics (mcv) ON method, status, kind, currency FROM payments;
 
     -- A payment's history, with no personal data. The 'paid' events minus the
     -- 'refunded' events of a period are the money received in that period.
@@ -68,7 +98,8 @@ export const up = knex =>
       amount_minor bigint CHECK (amount_minor > 0),
       review_reason text,
       occurred_at timestamptz(3) NOT NULL,
-      recorded_at timestamptz(3) NOT NULL
+      recorded_at timestamptz(3) NOT NULL,
+      staff_user_id uuid REFERENCES staff_users
     );
     CREATE INDEX payment_events_payment_index ON payment_events (payment_id, id);
     CREATE INDEX payment_events_ledger_index ON payment_events (occurred_at, id)
@@ -89,11 +120,16 @@ export const up = knex =>
       public_message text,
       hidden_from_wall boolean NOT NULL DEFAULT false,
       -- The payment's paid_at while it is succeeded with no refund, else NULL.
-      wall_listed_at timestamptz(3)
+      wall_listed_at timestamptz(3),
+      flag_count integer NOT NULL DEFAULT 0
     );
     CREATE INDEX donations_wall_index ON donations (wall_listed_at, id)
       WHERE wall_listed_at IS NOT NULL AND NOT hidden_from_wall;
     CREATE INDEX donations_project_index ON donations (project_id, wall_listed_at, id);
+    CREATE INDEX donations_review_index ON donations (flag_count, wall_listed_at, id)
+      WHERE wall_listed_at IS NOT NULL;
+    CREATE INDEX donations_hidden_index ON donations (flag_count, wall_listed_at, id)
+      WHERE wall_listed_at IS NOT NULL AND hidden_from_wall;
 
     -- Running totals, net of refunds, that settlePayment maintains. A NULL
     -- project_id is the general fund.
@@ -109,5 +145,5 @@ export const up = knex =>
 export const down = knex =>
   knex.raw(`
     DROP TABLE donation_totals, donations, payment_events, payments, membership_plans;
-    DROP FUNCTION refuse_payment_event_change;
+    DROP FUNCTION refuse_payment_event_change, fold_payment_text;
   `);

@@ -59,13 +59,13 @@ it('refuses a database that lacks one migration', async () => {
   const DATABASE_URL = await createTemporaryDatabase();
   await runStatement(
     DATABASE_URL,
-    "DELETE FROM knex_migrations WHERE name = '0030_search.js'",
+    "DELETE FROM knex_migrations WHERE name = '0007_search.js'",
   );
 
   await expectOneLineFailure(
     SERVER_COMMAND,
     { DATABASE_URL },
-    'lacks the migration 0030_search.js',
+    'lacks the migration 0007_search.js',
   );
 });
 

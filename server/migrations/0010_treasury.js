@@ -1,4 +1,4 @@
-const TRANSFERS = `
+const TRANSFER_ACCOUNTS = `
   CREATE TABLE transfer_accounts (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     currency text NOT NULL CHECK (currency IN ('EUR', 'XOF')),
@@ -8,44 +8,9 @@ const TRANSFERS = `
     account_number text NOT NULL,
     bic text,
     version integer NOT NULL DEFAULT 1,
-    created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
-  );
-
-  ALTER TABLE payments
-    ADD transfer_reference text,
-    ADD sender_phone text,
-    ADD transaction_id text,
-    -- The amount that was asked for, when another amount arrived.
-    ADD requested_minor bigint;
-  CREATE UNIQUE INDEX payments_transfer_reference_index ON payments (transfer_reference)
-    WHERE transfer_reference IS NOT NULL;
-
-  ALTER TABLE payment_events ADD staff_user_id uuid REFERENCES staff_users;`;
-
-const STAFF_SEARCH = `
-  -- Statements drop the punctuation of a reference, so the search ignores it.
-  CREATE FUNCTION fold_payment_text(value text) RETURNS text
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN regexp_replace(fold_member_text(value), '[[:punct:]]', '', 'g');
-
-  ALTER TABLE payments
-    ADD effective_at timestamptz(3) GENERATED ALWAYS AS (coalesce(paid_at, created_at)) STORED,
-    ADD search_text text GENERATED ALWAYS AS (fold_payment_text(
-      coalesce(' ' || payer_name, '') || coalesce(' ' || payer_email, '')
-      || coalesce(' ' || receipt_number, '') || coalesce(' ' || transfer_reference, '')
-      || coalesce(' ' || sender_phone, '') || coalesce(' ' || replace(transaction_id, ' ', ''), '')
-    )) STORED;
-  CREATE INDEX payments_effective_at_index ON payments (effective_at, id);
-  CREATE INDEX payments_user_effective_at_index ON payments (user_id, effective_at, id)
-    WHERE user_id IS NOT NULL;
-  CREATE INDEX payments_search_index ON payments USING gin (search_text gin_trgm_ops);
-  CREATE INDEX payments_filter_index ON payments (method, status, kind, currency);
-  CREATE INDEX payments_review_index ON payments (effective_at, id) WHERE review_reason IS NOT NULL;
-
-  -- With these the planner reads the newest rows for a frequent filter, and an
-  -- index for a rare one.
-  ALTER TABLE payments ALTER search_text SET STATISTICS 1000;
-  CREATE STATISTICS payments_filter_statistics (mcv) ON method, status, kind, currency FROM payments;`;
+    created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
+    client_request_id text UNIQUE
+  );`;
 
 const LEDGER = `
   -- Every movement of money, on its own date.
@@ -103,24 +68,17 @@ const EXPENSES = `
     label text NOT NULL,
     amount_minor bigint NOT NULL CHECK (amount_minor > 0),
     currency text NOT NULL CHECK (currency IN ('EUR', 'XOF')),
-    version integer NOT NULL DEFAULT 1
+    version integer NOT NULL DEFAULT 1,
+    client_request_id text UNIQUE
   );
   CREATE INDEX expenses_project_index ON expenses (project_id, date, id);
   CREATE INDEX expenses_date_index ON expenses (date, id);`;
 
-export const up = knex =>
-  knex.raw(TRANSFERS + STAFF_SEARCH + LEDGER + EXPENSES);
+export const up = knex => knex.raw(TRANSFER_ACCOUNTS + LEDGER + EXPENSES);
 
 export const down = knex =>
   knex.raw(`
     DROP FUNCTION add_to_ledger_totals CASCADE;
     DROP VIEW ledger_entries;
     DROP TABLE expenses, ledger_totals, transfer_accounts;
-    DROP STATISTICS payments_filter_statistics;
-    DROP INDEX payments_filter_index;
-    ALTER TABLE payment_events DROP staff_user_id;
-    ALTER TABLE payments DROP search_text, DROP effective_at;
-    ALTER TABLE payments DROP transfer_reference, DROP sender_phone, DROP transaction_id,
-      DROP requested_minor;
-    DROP FUNCTION fold_payment_text;
   `);
