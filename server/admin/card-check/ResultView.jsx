@@ -7,6 +7,7 @@ import {
   User,
   X,
 } from 'react-feather';
+import { selectImageSize } from '../../src/lib/imageSizes.js';
 import { tones } from '../src/tokens.js';
 
 const APPEARANCE_BY_STATUS = {
@@ -21,7 +22,7 @@ const APPEARANCE_BY_STATUS = {
 const Person = ({ fullName, photoUrl }) => (
   <div className="person">
     {photoUrl ? (
-      <img src={photoUrl.replace('large.webp', 'small.webp')} alt="" />
+      <img src={selectImageSize(photoUrl, 'small')} alt="" />
     ) : (
       <span>
         <User size={32} aria-hidden />
