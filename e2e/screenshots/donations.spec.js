@@ -5,7 +5,7 @@ import {
   expect,
   test as baseTest,
 } from '../support/screenshots';
-import { scrollScreen, scrollToEnd } from '../support/scrollScreen';
+import { scrollToEnd } from '../support/scrollScreen';
 
 const LONG_NAME =
   'Aïssatou Mame Diarra Bousso Ndèye Khady Traoré-Coulibaly Sow';
@@ -89,7 +89,9 @@ describeInEachLanguage(() => {
       openScreen: () => openApp({ link: `yiriwa://projects/${projectId}` }),
     });
     await donation.waitForText('project.updates');
-    await scrollScreen(page, 700);
+    await page
+      .getByRole('heading', { name: translate('donations:project.updates') })
+      .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
     await captureScreenshot('project-detail-updates');
     await scrollToEnd(page);
     await captureScreenshot('project-detail-donors');

@@ -26,7 +26,7 @@ const withFontScaling = Component =>
         {...props}
         style={[
           // Unlike Yoga, CSS lets a long word widen a text beyond its parent.
-          { maxWidth: '100%' },
+          styles.text,
           style,
           fontSize && { fontSize: fontSize * scale },
           lineHeight && { lineHeight: lineHeight * scale },
@@ -45,3 +45,5 @@ export const useWindowDimensions = () => ({
   ...useWebWindowDimensions(),
   fontScale: FONT_SCALE,
 });
+
+const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
