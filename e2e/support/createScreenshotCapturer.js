@@ -4,7 +4,6 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 
 import { findTextDefects } from './findTextDefects';
-import { FONT_SCALE } from './fontScale';
 
 const SCREENSHOTS_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const COMPARISON_INTERVAL_MS = 250;
@@ -30,10 +29,7 @@ const trackPendingImages = page => {
  */
 export const createScreenshotCapturer = (page, language) => {
   const pendingImages = trackPendingImages(page);
-  const outputDirectory = path.join(
-    SCREENSHOTS_DIRECTORY,
-    FONT_SCALE === 1 ? language : `${language}-${FONT_SCALE}x`,
-  );
+  const outputDirectory = path.join(SCREENSHOTS_DIRECTORY, language);
 
   return async name => {
     let frame = Buffer.alloc(0);

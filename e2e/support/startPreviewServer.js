@@ -2,15 +2,6 @@ import path from 'node:path';
 
 import { build, preview } from 'vite';
 
-import { FONT_SCALE } from './fontScale';
-
-const FONT_SCALING_CONFIG = {
-  define: { 'import.meta.env.FONT_SCALE': FONT_SCALE },
-  resolve: {
-    alias: { 'react-native': path.join(__dirname, 'scaledReactNative.jsx') },
-  },
-};
-
 const createViteConfig = () => ({
   configFile: path.join(__dirname, '../../dev/preview/vite.config.mjs'),
   logLevel: 'error',
@@ -21,7 +12,6 @@ const createViteConfig = () => ({
     reportCompressedSize: false,
   },
   preview: { host: '127.0.0.1', port: 0 },
-  ...(FONT_SCALE !== 1 && FONT_SCALING_CONFIG),
 });
 
 export const buildPreview = () => build(createViteConfig());
