@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const preset = require('@react-native/jest-preset/jest-preset');
 
 const UNTRANSPILED_PACKAGES = [
@@ -30,6 +32,8 @@ const createProject = ({ displayName, platform, testMatch }) => ({
 const ACCEPTANCE_TESTS = '**/__tests__/acceptance/**/*.test.{js,jsx}';
 
 module.exports = {
+  // An acceptance test file starts a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(4, os.availableParallelism()),
   // The first render in a worker transpiles React Native, which is slow on a busy machine.
   testTimeout: 120_000,
   projects: [

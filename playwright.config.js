@@ -33,7 +33,7 @@ module.exports = defineConfig({
   globalTeardown: './e2e/support/removeTemporaryDirectory.js',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: Math.min(4, os.availableParallelism()),
   timeout: 300_000,
   expect: { timeout: 45_000 },
   use: {
