@@ -28,7 +28,7 @@ const findWallRow = async () => {
   return within(await screen.findByTestId('wall-row'));
 };
 
-test('check 1: Projects says that nothing is published', async () => {
+test('Projects says that nothing is published', async () => {
   const app = await renderApp({ server });
 
   await app.navigate('Tabs', { screen: 'Projects' });
@@ -37,7 +37,7 @@ test('check 1: Projects says that nothing is published', async () => {
   expect(screen.getByText('Nothing published yet')).toBeOnTheScreen();
 });
 
-test('check 2: 250 EUR of a 1,000 EUR goal reads 25%', async () => {
+test('250 EUR of a 1,000 EUR goal reads 25%', async () => {
   const { id: projectId } = await server.runFixture('createProject');
   await server.runFixture('createDonation', { projectId, amountMinor: 25_000 });
   await server.runFixture('createDonation', { projectId, status: 'pending' });
@@ -50,7 +50,7 @@ test('check 2: 250 EUR of a 1,000 EUR goal reads 25%', async () => {
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 });
 });
 
-test('check 3: a guest’s 10 EUR leads to the Receipt and the wall', async () => {
+test('a guest’s 10 EUR leads to the Receipt and the wall', async () => {
   await server.runFixture('createProject');
   await renderApp({ server });
   await pressButton(/^Solar wells for Podor/);
@@ -68,7 +68,7 @@ test('check 3: a guest’s 10 EUR leads to the Receipt and the wall', async () =
   expect(row.getByText(/^Solar wells for Podor/)).toBeOnTheScreen();
 });
 
-test('check 4: an anonymous donation shows "Anonymous", the amount and the message', async () => {
+test('an anonymous donation shows "Anonymous", the amount and the message', async () => {
   await openDonateTab(
     await renderApp({ server, session: await server.createSession() }),
   );
@@ -83,7 +83,7 @@ test('check 4: an anonymous donation shows "Anonymous", the amount and the messa
   expect(row.getByText('Courage')).toBeOnTheScreen();
 });
 
-test('check 5: 0.50 EUR disables Pay and shows the minimum', async () => {
+test('0.50 EUR disables Pay and shows the minimum', async () => {
   await openDonateTab(await renderApp({ server }));
 
   await fillInput('Amount', '0.50');

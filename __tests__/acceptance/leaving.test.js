@@ -41,7 +41,7 @@ const eraseData = async email => {
   await expectText('Your data is erased');
 };
 
-test('check 12: deleting the account signs out, refuses the old credentials and anonymises the wall', async () => {
+test('deleting the account signs out, refuses the old credentials and anonymises the wall', async () => {
   const user = await server.runFixture('createMember');
   await server.runFixture('createDonation', { userId: user.id });
   const app = await renderAsUser(server, user);

@@ -28,7 +28,7 @@ const reopenCardOffline = async app => {
   await app.navigate('MemberCard');
 };
 
-test('check 8: a card viewed once shows in airplane mode, after a cold start', async () => {
+test('a card viewed once shows in airplane mode, after a cold start', async () => {
   const member = await server.runFixture('createMember');
   const app = await openCard(member);
   const { text: payload } = decodeQrCode(await findQrCode());

@@ -32,7 +32,7 @@ const closeReceipt = async app => {
   await pressButton('Done');
 };
 
-test('check 6: a new account buys the Standard plan and gets a card for one year', async () => {
+test('a new account buys the Standard plan and gets a card for one year', async () => {
   const app = await renderAccountTab({ server });
   await pressButton('Create an account');
   await fillFields({
@@ -57,7 +57,7 @@ test('check 6: a new account buys the Standard plan and gets a card for one year
   expect(screen.getByRole('img', { name: /QR code/ })).toBeOnTheScreen();
 });
 
-test('check 7: renewing with 20 days left moves the end 12 months past the old one', async () => {
+test('renewing with 20 days left moves the end 12 months past the old one', async () => {
   const member = await server.runFixture('createMember', {
     endDate: '2097-07-10',
   });

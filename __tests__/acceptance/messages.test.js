@@ -25,7 +25,7 @@ const startConversation = async () => {
 const listShownKinds = app =>
   app.adapters.localNotifications.shownNotifications.map(({ kind }) => kind);
 
-describe('check 9: a message and its reply', () => {
+describe('a message and its reply', () => {
   test('"Hello" appears in the thread, and a reply triggers a push when Replies is on', async () => {
     const { app, sendReply } = await startConversation();
     expect(screen.getByText('Hello')).toBeOnTheScreen();

@@ -30,7 +30,7 @@ const choosePhoto = async (adapters, bytes, type) => {
   await pressButton('Choose from gallery');
 };
 
-test('check 11: a denied gallery permission is explained, with a link to settings', async () => {
+test('a denied gallery permission is explained, with a link to settings', async () => {
   const { adapters } = await openProfile();
   adapters.permissions.setStatus('gallery', 'denied');
 

@@ -14,7 +14,7 @@ const searchFromHeader = async searchText => {
   );
 };
 
-test('check 10: a word that appears only in a news title is listed under News', async () => {
+test('a word that appears only in a news title is listed under News', async () => {
   await server.runFixture('createProject');
   await server.runFixture('createNewsItem', {
     title: 'A baobab for every school',
