@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { buildErrorKeys } from '../../src/i18n/errorKeys';
 import { resources } from '../../src/i18n/resources';
 import { listFiles, scanSources } from './scanSources';
@@ -29,6 +31,15 @@ const listPlaceholders = language =>
     ),
   );
 
+const listServerKeys = language =>
+  new Set(
+    listFiles(`server/src/locales/${language}`, /\.json$/)
+      .flatMap(filePath =>
+        flattenTexts(require(filePath), `${path.parse(filePath).name}:`),
+      )
+      .map(([key]) => key.replace(PLURAL_SUFFIX, '')),
+  );
+
 const englishKeys = listKeys('en');
 const scans = scanSources();
 const serverErrorCodes = listFiles('server/src', /^errorCodes\.js$/)
@@ -52,6 +63,11 @@ test('French has the same keys as English', () => {
 
 test('French has the same placeholders as English', () => {
   expect(listPlaceholders('fr')).toEqual(listPlaceholders('en'));
+});
+
+test('the server has the same keys in French and English', () => {
+  expect(listServerKeys('en')).toContain('payments:receipt.title');
+  expect(listServerKeys('fr')).toEqual(listServerKeys('en'));
 });
 
 test('every key passed to t() has a translation', () => {
