@@ -33,6 +33,7 @@ module.exports = defineConfig({
   globalTeardown: './e2e/support/removeTemporaryDirectory.js',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  fullyParallel: true,
   workers: Math.min(4, os.availableParallelism()),
   timeout: 300_000,
   expect: { timeout: 45_000 },
@@ -45,23 +46,27 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'setup', testDir: 'e2e/setup' },
+    { name: 'build-preview', testMatch: 'e2e/setup/buildPreview.spec.js' },
+    {
+      name: 'build-back-office',
+      testMatch: 'e2e/setup/buildBackOffice.spec.js',
+    },
     {
       name: 'preview',
       testDir: 'e2e/preview',
-      dependencies: ['setup'],
+      dependencies: ['build-preview'],
       use: phone,
     },
     {
       name: 'back-office',
       testDir: 'e2e/back-office',
+      dependencies: ['build-back-office'],
       use: { viewport: { width: 1366, height: 900 } },
     },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
-      dependencies: ['setup'],
-      fullyParallel: true,
+      dependencies: ['build-preview'],
       use: {
         ...phone,
         deviceScaleFactor: 2,

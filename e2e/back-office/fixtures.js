@@ -1,28 +1,8 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test as baseTest } from '../support/fixtures';
 
-const BUILD_TIMEOUT_MS = 300_000;
-
 export const test = baseTest.extend({
-  backOfficeBuild: [
-    async ({}, use) => {
-      await promisify(execFile)('npm', [
-        '--prefix',
-        'server',
-        'run',
-        'build',
-        '--',
-        '--emptyOutDir=false',
-      ]);
-      await use();
-    },
-    { scope: 'worker', auto: true, timeout: BUILD_TIMEOUT_MS },
-  ],
-
   /** Fails the test on an uncaught error in the page. */
   page: async ({ page }, use) => {
     const pageErrors = [];

@@ -13,20 +13,23 @@ const buildQueryString = ({ session, permissions, ...options }) =>
     ...(session && { session: JSON.stringify(session) }),
   });
 
-const provideServer = async ({}, use) => {
-  const server = await forkTestServer();
-  await use(server);
-  await server.stop();
-};
-
 export const test = baseTest.extend({
   safeAreaInsets: [{ top: 47, bottom: 34 }, { option: true }],
 
-  /** `{ url, runFixture }` of a server with an empty database of its own. */
-  server: [provideServer, { timeout: START_TIMEOUT_MS }],
+  workerServer: [
+    async ({}, use) => {
+      const server = await forkTestServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: START_TIMEOUT_MS },
+  ],
 
-  /** One server for all the tests of a worker. */
-  workerServer: [provideServer, { scope: 'worker', timeout: START_TIMEOUT_MS }],
+  /** `{ url, runFixture }` of the worker's server, emptied for this test. */
+  server: async ({ workerServer }, use) => {
+    await workerServer.runFixture('resetServer');
+    await use(workerServer);
+  },
 
   previewUrl: [
     async ({}, use) => {
@@ -63,7 +66,7 @@ export const test = baseTest.extend({
     });
 
     expect(pageErrors, 'uncaught errors in the page').toEqual([]);
-    // An open page would keep connections to the server, which stops next.
+    // An open page would keep sending requests while the server is emptied.
     await page.goto('about:blank');
   },
 });

@@ -16,12 +16,6 @@ const PHONES = [
 ];
 
 export const test = baseTest.extend({
-  // Emptying a server is quicker than starting one.
-  server: async ({ workerServer }, use) => {
-    await workerServer.runFixture('resetServer');
-    await use(workerServer);
-  },
-
   captureScreenshot: ({ page, language }, use) =>
     use(createScreenshotCapturer(page, language)),
 
