@@ -29,10 +29,10 @@ async function sendHeartbeat(database, poolId) {
   );
 }
 
-function startHeartbeats({ database, logger }, poolId) {
+function startHeartbeats({ database, logger }, poolId, onHeartbeat) {
   return setInterval(
     () =>
-      sendHeartbeat(database, poolId).catch(error =>
+      sendHeartbeat(database, poolId).then(onHeartbeat, error =>
         logger.warn({ err: error }, 'Worker heartbeat failed'),
       ),
     HEARTBEAT_INTERVAL_MS,
@@ -43,16 +43,17 @@ function startHeartbeats({ database, logger }, poolId) {
 async function runWorkerPool(context, pgPool, events) {
   let heartbeatTimer;
   events.once('pool:create', ({ workerPool }) => {
-    heartbeatTimer = startHeartbeats(context, workerPool.id);
+    heartbeatTimer = startHeartbeats(context, workerPool.id, () =>
+      events.emit('heartbeat'),
+    );
   });
   const interrupted = new Promise(resolve => {
     events.once('interrupt', resolve);
-    // A failed fetch may have locked a job that this pool never received. Only
-    // the end of the pool's heartbeats unlocks it, so the pool is replaced once
-    // the database responds again.
-    events.once('worker:getJob:error', () =>
-      events.once('worker:getJob:empty', resolve),
-    );
+    // A failed fetch may have locked a job that this pool never received, which
+    // only the end of the pool's heartbeats unlocks. graphile-worker also caches
+    // the failure of a pool's first fetch. So the pool is replaced once the
+    // database responds again.
+    events.once('worker:getJob:error', () => events.once('heartbeat', resolve));
   });
   try {
     const runner = await run({
