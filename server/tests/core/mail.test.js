@@ -43,12 +43,10 @@ describe('sendMail over SMTP', () => {
   });
 
   it('carries the foundation details', async () => {
-    await server
-      .database('foundation_settings')
-      .update({
-        legalName: 'Fondation Yiriwa',
-        registrationNumber: 'W691234567',
-      });
+    await server.database('foundation_settings').update({
+      legalName: 'Fondation Yiriwa',
+      registrationNumber: 'W691234567',
+    });
 
     const message = await deliverMail();
 

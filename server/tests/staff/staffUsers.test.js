@@ -18,14 +18,12 @@ const readIdentity = ({ headers }) =>
 
 describe('managing colleagues', () => {
   const postStaffUser = fields =>
-    admin.api
-      .post('/staff/users')
-      .send({
-        email: 'Awa@example.org',
-        role: 'editor',
-        password: NEW_PASSWORD,
-        ...fields,
-      });
+    admin.api.post('/staff/users').send({
+      email: 'Awa@example.org',
+      role: 'editor',
+      password: NEW_PASSWORD,
+      ...fields,
+    });
 
   it('creates an account that can sign in', async () => {
     await postStaffUser().expect(201);

@@ -90,13 +90,11 @@ it('takes a transfer donation to its receipt and the wall, with no provider', as
 });
 
 it('takes a cash membership to its receipt and a genuine card, with no provider', async () => {
-  const { body: session } = await server.api
-    .post('/auth/register')
-    .send({
-      email: 'awa@example.org',
-      password: ADMIN.password,
-      fullName: 'Awa Ndiaye',
-    });
+  const { body: session } = await server.api.post('/auth/register').send({
+    email: 'awa@example.org',
+    password: ADMIN.password,
+    fullName: 'Awa Ndiaye',
+  });
   const { body: plans } = await staffApi.get('/staff/plans');
 
   const { body: payment } = await staffApi
