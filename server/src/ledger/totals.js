@@ -34,6 +34,26 @@ const TOTALS_QUERY = `
   FROM (${PARTIAL_SUMS.join(' UNION ALL ')}) sums
   LEFT JOIN projects ON projects.id = project_id`;
 
+const NET_DONATIONS_QUERY = `
+  SELECT
+    CAST(coalesce(sum(received_minor - refunded_minor) FILTER (WHERE currency = 'EUR'), 0) AS bigint) AS eur_minor,
+    CAST(coalesce(sum(received_minor - refunded_minor) FILTER (WHERE currency = 'XOF'), 0) AS bigint) AS xof_minor,
+    CAST(coalesce(sum(payment_count), 0) AS bigint) AS donation_count
+  FROM (${PARTIAL_SUMS.join(' UNION ALL ')}) sums
+  WHERE kind = 'donation'`;
+
+function buildRangeBindings(range) {
+  const days = shrinkRange(range, 'day');
+  const months = shrinkRange(days, 'month');
+  return {
+    ...range,
+    daysStart: days.start,
+    daysEnd: days.end,
+    monthsStart: months.start,
+    monthsEnd: months.end,
+  };
+}
+
 function groupTotals(rows, fields) {
   const totalByKey = new Map();
   for (const row of rows) {
@@ -63,15 +83,7 @@ function groupTotals(rows, fields) {
 
 /** Sums the money that moved in `range`. Currencies are never mixed, and a refund counts on its own date. */
 export async function sumLedger(database, range) {
-  const days = shrinkRange(range, 'day');
-  const months = shrinkRange(days, 'month');
-  const { rows } = await database.raw(TOTALS_QUERY, {
-    ...range,
-    daysStart: days.start,
-    daysEnd: days.end,
-    monthsStart: months.start,
-    monthsEnd: months.end,
-  });
+  const { rows } = await database.raw(TOTALS_QUERY, buildRangeBindings(range));
   const donationRows = rows.filter(row => row.kind === 'donation');
   return {
     byCurrency: groupTotals(rows, []),
@@ -79,4 +91,13 @@ export async function sumLedger(database, range) {
     byMethod: groupTotals(rows, ['method']),
     byProject: groupTotals(donationRows, ['projectId', 'projectTitle']),
   };
+}
+
+/** Returns `{ eurMinor, xofMinor, donationCount }` for the donations in `range`, net of its refunds. */
+export async function sumNetDonations(database, range) {
+  const { rows } = await database.raw(
+    NET_DONATIONS_QUERY,
+    buildRangeBindings(range),
+  );
+  return rows[0];
 }
