@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
@@ -10,10 +11,21 @@ const ENTRY_POINT_PATH = fileURLToPath(
 );
 const MAX_LOG_LINE_COUNT = 200;
 
+// Below the ephemeral range, so that no outgoing connection takes the port
+// while the server starts or restarts.
+const PORT_RANGE = { min: 20_000, max: 32_000 };
+
 async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
+  const port = randomInt(PORT_RANGE.min, PORT_RANGE.max);
+  const listener = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') {
+      throw error;
+    }
+    return findFreePort();
+  }
   await once(listener.close(), 'close');
   return port;
 }
