@@ -10,6 +10,8 @@ export default defineConfig({
           name: 'api',
           include: ['tests/**/*.test.js', 'admin/**/*.test.js'],
           exclude: ['tests/faults/**'],
+          // Each file starts its own server and database, so files can share loaded modules.
+          isolate: false,
           testTimeout: 30_000,
           hookTimeout: 60_000,
         },
