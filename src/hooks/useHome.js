@@ -4,7 +4,7 @@ import { PERSISTED } from '../api/queryPersistence';
 import { fetchHome } from '../services/homeService';
 import { useApiClient } from './useApiClient';
 
-const homeKeys = { all: ['home'] };
+export const homeKeys = { all: ['home'] };
 
 export const useHome = () => {
   const apiClient = useApiClient();

@@ -1,8 +1,19 @@
-import { focusManager, noop } from '@tanstack/react-query';
+import { focusManager, hashKey, noop } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { homeKeys } from '../hooks/useHome';
 import { preferencesStore } from '../stores/preferencesStore';
 import { startConnectivityMonitor } from './connectivityMonitor';
+
+/**
+ * Other queries are restored once their screen has mounted. Home is restored
+ * first, as stale data, so that the splash screen gives way to content.
+ */
+const restoreHome = async ({ queryClient, getScope }) => {
+  const { retrieveQuery } = getScope('device').queryPersisters.expiring;
+  const home = await retrieveQuery(hashKey(homeKeys.all));
+  queryClient.setQueryData(homeKeys.all, home, { updatedAt: 0 });
+};
 
 /**
  * Restores the stored state, without a network request, and starts the listeners.
@@ -15,6 +26,7 @@ export const startRuntime = async runtime => {
     getScope('device').open(),
     runtime.sessionStore.getState().restoreSession(),
   ]);
+  await restoreHome(runtime);
 
   const refetchQueries = options => queryClient.invalidateQueries({}, options);
 
